@@ -1,0 +1,75 @@
+import { compareStrings } from "@valinch/text/search-text";
+import { memoizeByIdentity } from "./memoize";
+import type { ShelfEntry } from "./shelf-entry";
+import type { Tasting } from "./tasting";
+
+const NO_TASTINGS: readonly Tasting[] = [];
+
+export const indexEntriesById = memoizeByIdentity(
+  (entries: readonly ShelfEntry[]): ReadonlyMap<string, ShelfEntry> => {
+    const entriesById = new Map<string, ShelfEntry>();
+    for (const entry of entries) entriesById.set(entry.id, entry);
+    return entriesById;
+  },
+);
+
+export const groupTastingsByEntry = memoizeByIdentity(
+  (tastings: readonly Tasting[]): ReadonlyMap<string, readonly Tasting[]> => {
+    const groups = new Map<string, Tasting[]>();
+    for (const tasting of tastings) {
+      const group = groups.get(tasting.shelfEntryId);
+      if (group) group.push(tasting);
+      else groups.set(tasting.shelfEntryId, [tasting]);
+    }
+    return groups;
+  },
+);
+
+function compareNewestFirst(left: Tasting, right: Tasting): number {
+  return (
+    compareStrings(right.tastedOn, left.tastedOn) ||
+    compareStrings(right.createdAt, left.createdAt)
+  );
+}
+
+/** Orders by `tastedOn`, then `createdAt`, then insertion order, all descending. */
+export const sortTastingsNewestFirst = memoizeByIdentity(
+  (tastings: readonly Tasting[]): readonly Tasting[] =>
+    tastings.slice().reverse().sort(compareNewestFirst),
+);
+
+export function findEntry(
+  entries: readonly ShelfEntry[],
+  entryId: string,
+): ShelfEntry | undefined {
+  return indexEntriesById(entries).get(entryId);
+}
+
+export function findTasting(
+  tastings: readonly Tasting[],
+  tastingId: string,
+): Tasting | undefined {
+  return tastings.find((tasting) => tasting.id === tastingId);
+}
+
+/** Returns the entry's tastings, newest first. The result's identity is stable while `tastings` is. */
+export function getEntryTastings(
+  tastings: readonly Tasting[],
+  entryId: string,
+): readonly Tasting[] {
+  return sortTastingsNewestFirst(
+    groupTastingsByEntry(tastings).get(entryId) ?? NO_TASTINGS,
+  );
+}
+
+export function getLastRating(
+  tastings: readonly Tasting[],
+  entryId: string,
+): number | null {
+  let newest: Tasting | undefined;
+  for (const tasting of groupTastingsByEntry(tastings).get(entryId) ??
+    NO_TASTINGS) {
+    if (!newest || compareNewestFirst(tasting, newest) <= 0) newest = tasting;
+  }
+  return newest?.rating ?? null;
+}

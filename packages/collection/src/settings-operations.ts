@@ -1,0 +1,77 @@
+import { INITIAL_STATE } from "./collection-state";
+import { getChangedFields } from "./changed-fields";
+import { getMonthKey, toLocalDate } from "./local-date";
+import type { Operation } from "./operation";
+import { ok } from "./result";
+import type { Settings } from "./settings";
+
+export interface Entitlement {
+  productId: string;
+  /** ISO 8601 timestamp. */
+  expiresAt: string;
+}
+
+/** Returns the same state object when nothing changes, so nothing is written. */
+function updateSettings(changes: Partial<Settings>): Operation {
+  return (state) => {
+    const settings = { ...state.settings, ...changes };
+    const hasChanges =
+      Object.keys(getChangedFields(state.settings, settings)).length > 0;
+    return ok({
+      state: hasChanges ? { ...state, settings } : state,
+      value: undefined,
+    });
+  };
+}
+
+export function confirmAge(): Operation {
+  return (state, context) =>
+    updateSettings({
+      ageConfirmedAt:
+        state.settings.ageConfirmedAt ?? context.now.toISOString(),
+      installId: state.settings.installId ?? context.createId(),
+      asksMonthKey:
+        state.settings.asksMonthKey || getMonthKey(toLocalDate(context.now)),
+    })(state, context);
+}
+
+export function updatePreferences(
+  changes: Partial<Pick<Settings, "appearance" | "defaultCurrency">>,
+): Operation {
+  return updateSettings(changes);
+}
+
+export function setEntitlement(entitlement: Entitlement | null): Operation {
+  return (state, context) => {
+    if (entitlement === null) {
+      return updateSettings({
+        isPro: false,
+        proExpiresAt: null,
+        proProductId: null,
+      })(state, context);
+    }
+    const expiresAt = new Date(entitlement.expiresAt);
+    return updateSettings({
+      isPro: expiresAt > context.now,
+      proExpiresAt: expiresAt.toISOString(),
+      proProductId: entitlement.productId,
+    })(state, context);
+  };
+}
+
+/** Resets everything except the Pro entitlement. */
+export function deleteAllData(): Operation {
+  return ({ settings: { isPro, proExpiresAt, proProductId } }) =>
+    ok({
+      state: {
+        ...INITIAL_STATE,
+        settings: {
+          ...INITIAL_STATE.settings,
+          isPro,
+          proExpiresAt,
+          proProductId,
+        },
+      },
+      value: undefined,
+    });
+}
