@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 import type { CollectionRecords } from "./collection-state";
 import { timestampSchema } from "./field-schemas";
 import { failIfPending, guideAskSchema } from "./guide-ask";
+import { parseJson } from "./json";
 import { findExceededLimit } from "./limits";
 import { mergeRecords, type MergeSummary } from "./merge";
 import type { Operation } from "./operation";
@@ -50,15 +51,10 @@ export function serializeBackup(
 }
 
 export function parseBackup(text: string): Result<Backup, BackupError> {
-  let json: unknown;
-  try {
-    // trim() also removes a byte-order mark.
-    json = JSON.parse(text.trim());
-  } catch {
-    return err({
-      code: text.includes(BACKUP_FORMAT) ? "truncated" : "foreign",
-    });
-  }
+  // trim() also removes a byte-order mark.
+  const json = parseJson(text.trim());
+  if (json === undefined && text.includes(BACKUP_FORMAT))
+    return err({ code: "truncated" });
 
   const header = headerSchema.safeParse(json);
   if (!header.success) return err({ code: "foreign" });

@@ -6,6 +6,9 @@ type CatalogueFacts = Pick<
   "name" | "distillery" | "region" | "ageYears" | "abv" | "caskType"
 >;
 
+/** Used when neither the settings nor the device give a currency. */
+export const FALLBACK_CURRENCY = "USD";
+
 export function createBlankDraft(currency: string): EntryDraft {
   return {
     catalogueId: null,
