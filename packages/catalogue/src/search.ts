@@ -25,7 +25,7 @@ const getStyleWords = createLazyGetter(() =>
   getTastingWords().filter(
     (word) =>
       word === listFamilyWords(word.family)[0] ||
-      ["peat", "sherry"].includes(word.word),
+      ["peat", "peat smoke", "sherry"].includes(word.word),
   ),
 );
 
@@ -33,18 +33,25 @@ function listBottleWords(bottle: CatalogueBottle): TastingWord[] {
   const { nose, palate, finish, profile } = bottle;
   const notedWords = findTastingWords(`${nose} ${palate} ${finish}`);
   return getTastingWords().filter((word) => {
-    const isNoted = notedWords.includes(word);
-    if (word.family === null || !getStyleWords().includes(word)) return isNoted;
-    return (
-      profile[word.family] >=
-      (isNoted ? NOTICEABLE_FLAVOUR_SCORE : PROMINENT_FLAVOUR_SCORE)
+    // Even light smoke marks a whisky's style.
+    const minScore =
+      word.family === "smoke"
+        ? NOTICEABLE_FLAVOUR_SCORE
+        : PROMINENT_FLAVOUR_SCORE;
+    if (word.family !== null && getStyleWords().includes(word))
+      return profile[word.family] >= minScore;
+    // "Green apple" also counts as "apple".
+    return notedWords.some(
+      (noted) =>
+        noted.family === word.family &&
+        ` ${noted.word} `.includes(` ${word.word} `),
     );
   });
 }
 
 /** A few sherry casks in the recipe do not make a sherried whisky. */
 function getSearchableCask({ caskType, profile }: CatalogueBottle): string {
-  return profile.driedFruit >= NOTICEABLE_FLAVOUR_SCORE
+  return profile.driedFruit >= PROMINENT_FLAVOUR_SCORE
     ? caskType
     : caskType.replace(/sherry/i, "");
 }

@@ -23,6 +23,9 @@ export interface SimilarBottle {
   reason: string;
 }
 
+const SLIGHT_GAP = 1;
+const MARKED_GAP = 2;
+
 /** Smoke and sherry define a style; nearly every whisky has some sweetness, oak and malt. */
 export const FAMILY_WEIGHTS: Readonly<Record<FlavourFamily, number>> = {
   smoke: 2.5,
@@ -46,10 +49,11 @@ export function getProfileSimilarity(
   let weightSum = 0;
   for (const family of FLAVOUR_FAMILIES) {
     const weight = FAMILY_WEIGHTS[family];
-    squareSum += weight * (left[family] - right[family]) ** 2;
+    squareSum +=
+      weight * ((left[family] - right[family]) / MAX_FLAVOUR_SCORE) ** 2;
     weightSum += weight;
   }
-  return 1 - Math.sqrt(squareSum / weightSum) / MAX_FLAVOUR_SCORE;
+  return 1 - Math.sqrt(squareSum / weightSum);
 }
 
 function rankFamilies(
@@ -63,11 +67,23 @@ function rankFamilies(
   );
 }
 
+/** Returns `otherScore - referenceScore`, or 0 when neither is strong enough to notice. */
+function getNoticeableChange(
+  referenceScore: number,
+  otherScore: number,
+): number {
+  return Math.max(referenceScore, otherScore) >= NOTICEABLE_FLAVOUR_SCORE
+    ? otherScore - referenceScore
+    : 0;
+}
+
 /** `stronger` and `weaker` describe `other`. A shared family can also be in either. */
 export function compareProfiles(
   reference: FlavourProfile,
   other: FlavourProfile,
 ): ProfileComparison {
+  const getChange = (family: FlavourFamily) =>
+    getNoticeableChange(reference[family], other[family]);
   return {
     shared: rankFamilies(
       (family) => Math.min(reference[family], other[family]),
@@ -76,8 +92,8 @@ export function compareProfiles(
       (family) =>
         Math.max(reference[family], other[family]) >= PROMINENT_FLAVOUR_SCORE,
     ),
-    stronger: rankFamilies((family) => other[family] - reference[family], 1),
-    weaker: rankFamilies((family) => reference[family] - other[family], 1),
+    stronger: rankFamilies(getChange, SLIGHT_GAP),
+    weaker: rankFamilies((family) => -getChange(family), SLIGHT_GAP),
   };
 }
 
@@ -88,11 +104,11 @@ export function describeSimilarity(
 ): string {
   const { shared } = compareProfiles(reference, other);
   const getGap = (family: FlavourFamily) =>
-    Math.abs(other[family] - reference[family]);
+    Math.abs(getNoticeableChange(reference[family], other[family]));
   const closeFamilies = shared
-    .filter((family) => getGap(family) < 2)
+    .filter((family) => getGap(family) < MARKED_GAP)
     .slice(0, 2);
-  const differingFamily = rankFamilies(getGap, 1).find(
+  const differingFamily = rankFamilies(getGap, SLIGHT_GAP).find(
     (family) => !closeFamilies.includes(family),
   );
   const likeness =
@@ -101,7 +117,7 @@ export function describeSimilarity(
       : null;
   if (!differingFamily) return likeness ?? "Much the same balance of flavours";
 
-  const degree = getGap(differingFamily) < 2 ? "a little " : "";
+  const degree = getGap(differingFamily) < MARKED_GAP ? "a little " : "";
   const direction =
     other[differingFamily] > reference[differingFamily] ? "more" : "less";
   const difference = `${degree}${direction} ${FLAVOUR_FAMILY_NOUNS[differingFamily]}`;
