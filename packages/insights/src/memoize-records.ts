@@ -1,0 +1,20 @@
+import { memoizeByIdentity } from "@valinch/collection/memoize";
+import type { ShelfEntry } from "@valinch/collection/shelf-entry";
+import type { Tasting } from "@valinch/collection/tasting";
+
+type RecordQuery<Value> = (
+  entries: readonly ShelfEntry[],
+  tastings: readonly Tasting[],
+) => Value;
+
+/** Caches `compute` by the identity of both arrays. */
+export function memoizeByRecords<Value>(
+  compute: RecordQuery<Value>,
+): RecordQuery<Value> {
+  const bindEntries = memoizeByIdentity((entries: readonly ShelfEntry[]) =>
+    memoizeByIdentity((tastings: readonly Tasting[]) =>
+      compute(entries, tastings),
+    ),
+  );
+  return (entries, tastings) => bindEntries(entries)(tastings);
+}
