@@ -1,0 +1,55 @@
+import { composeAnswer } from "./compose-answer";
+import { identifyWhisky } from "./names/identify-whisky";
+import { findModerationReply } from "./questions/moderation";
+import { parseQuestion, type ParsedQuestion } from "./questions/parse-question";
+import { OFF_TOPIC_REPLY } from "./replies/general";
+import type { Reply } from "./replies/reply";
+import {
+  GENERAL_REPLIES,
+  isGeneralTopic,
+  TOPIC_REPLIES,
+} from "./replies/topic-replies";
+import { replyToUnknownWhisky } from "./replies/unknown-whisky";
+
+function createReplies(question: ParsedQuestion): Reply[] {
+  const { requests, subject, questionText } = question;
+  const { whisky } = subject;
+  if (whisky) {
+    return requests.map(({ topic, clauseText }, index) =>
+      TOPIC_REPLIES[topic]({
+        ...question,
+        whisky,
+        clauseText,
+        name: index === 0 ? whisky.name : "it",
+        isOnlyReply: requests.length === 1,
+      }),
+    );
+  }
+  const generalReplies = requests.flatMap(({ topic, clauseText }) =>
+    isGeneralTopic(topic)
+      ? [GENERAL_REPLIES[topic]({ clauseText, questionText })]
+      : [],
+  );
+  return generalReplies.length === requests.length
+    ? generalReplies
+    : [...generalReplies, replyToUnknownWhisky(question)];
+}
+
+/** Returns two to five sentences. The same input always gives the same answer. */
+export function answerQuestion({
+  whiskyName,
+  question,
+}: {
+  whiskyName: string;
+  question: string;
+}): string {
+  const named = identifyWhisky(whiskyName);
+  const moderationReply =
+    findModerationReply(question) ??
+    (named.brand ? undefined : findModerationReply(whiskyName));
+  if (moderationReply) return moderationReply;
+
+  const parsedQuestion = parseQuestion(question, named);
+  if (parsedQuestion.requests.length === 0) return OFF_TOPIC_REPLY.join(" ");
+  return composeAnswer(createReplies(parsedQuestion), parsedQuestion.subject);
+}

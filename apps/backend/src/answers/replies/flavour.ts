@@ -1,0 +1,133 @@
+import {
+  NOTICEABLE_FLAVOUR_SCORE,
+  PROMINENT_FLAVOUR_SCORE,
+} from "@valinch/catalogue/flavour-families";
+import {
+  findFlavourWords,
+  findWordMentions,
+} from "@valinch/catalogue/flavour-mentions";
+import {
+  isFlavourWord,
+  listFamilyWords,
+  type FlavourWord,
+} from "@valinch/catalogue/flavour-words";
+import { FAMILY_WORDING } from "../knowledge/advice";
+import type { Whisky } from "../knowledge/whisky";
+import { formatVerdict, type Reply, type ReplyContext } from "./reply";
+import { getTastingText } from "./taste";
+
+interface Finding {
+  /** Undefined when neither yes nor no is fair. */
+  isPresent: boolean | undefined;
+  /** Follows the whisky's name. */
+  predicate: string;
+}
+
+const MAX_FLAVOUR_COUNT = 3;
+const BROAD_WORDS = ["peat", "peat smoke", "sherry", "sea salt", "brine"];
+
+function isFamilyName(word: FlavourWord): boolean {
+  return (
+    BROAD_WORDS.includes(word.word) || listFamilyWords(word.family)[0] === word
+  );
+}
+
+function assessFamily(whisky: Whisky, { family }: FlavourWord): Finding {
+  const score = whisky.profile[family];
+  const { adjective, noun } = FAMILY_WORDING[family];
+  if (score === 0) return { isPresent: false, predicate: `isn't ${adjective}` };
+  if (score < NOTICEABLE_FLAVOUR_SCORE)
+    return { isPresent: undefined, predicate: `has only a hint of ${noun}` };
+  if (score < PROMINENT_FLAVOUR_SCORE)
+    return {
+      isPresent: undefined,
+      predicate: `has some ${noun}, but in a supporting role`,
+    };
+  // Port and other wine casks give dried fruit too.
+  if (
+    family === "driedFruit" &&
+    whisky.cask &&
+    !/sherry|oloroso|Ximénez/.test(whisky.cask)
+  )
+    return {
+      isPresent: undefined,
+      predicate: `has plenty of dried fruit, from ${whisky.cask}`,
+    };
+  return {
+    isPresent: true,
+    predicate: `is ${["moderately", "distinctly"][score - PROMINENT_FLAVOUR_SCORE] ?? "very"} ${adjective}`,
+  };
+}
+
+function assessNote(whisky: Whisky, word: FlavourWord): Finding {
+  const note = word.word === "medicinal" ? "a medicinal note" : word.word;
+  const isNoted = findFlavourWords(getTastingText(whisky)).some((noted) =>
+    ` ${noted.word}`.endsWith(` ${word.word}`),
+  );
+  if (isNoted)
+    return {
+      isPresent: true,
+      predicate: `does have ${word.word === "medicinal" ? note : `a note of ${note}`}`,
+    };
+  return whisky.profile[word.family] >= PROMINENT_FLAVOUR_SCORE
+    ? {
+        isPresent: undefined,
+        predicate: `isn't best known for ${note}, though it is ${FAMILY_WORDING[word.family].adjective} enough that you may find it`,
+      }
+    : { isPresent: false, predicate: `isn't known for ${note}` };
+}
+
+/** Returns one word for each family that `clauseText` asks about. */
+export function listAskedFlavours(clauseText: string): FlavourWord[] {
+  const words = findWordMentions(
+    clauseText.replace(/(single|blended) malt/g, ""),
+  )
+    .map(({ word }) => word)
+    .filter(isFlavourWord);
+  return words
+    .filter(
+      (word, index) =>
+        words.findIndex(({ family }) => family === word.family) === index,
+    )
+    .slice(0, MAX_FLAVOUR_COUNT);
+}
+
+export function replyToFlavour({
+  whisky,
+  name,
+  subject,
+  clauseText,
+}: ReplyContext): Reply {
+  const words = listAskedFlavours(clauseText);
+  const cue = subject.cues.find(({ family }) => family === words[0]?.family);
+  if (cue) return [`Its name suggests ${cue.suggestion}.`];
+
+  const findings = words.map((word) =>
+    isFamilyName(word) ? assessFamily(whisky, word) : assessNote(whisky, word),
+  );
+  const isPresent = findings[0]?.isPresent;
+  const isUnanimous =
+    isPresent !== undefined &&
+    findings.every((finding) => finding.isPresent === isPresent);
+  const verdict =
+    isUnanimous && !subject.isUnknownBottling
+      ? formatVerdict(clauseText, isPresent)
+      : "";
+  const sentences = findings.map(
+    ({ predicate }, index) =>
+      `${index === 0 ? verdict + name : "It"} ${predicate}.`,
+  );
+
+  if (
+    words[0] &&
+    isPresent !== false &&
+    /\b(why|comes? from|what (makes|gives|drives|causes))\b/.test(clauseText)
+  )
+    sentences.unshift(FAMILY_WORDING[words[0].family].source);
+  return [
+    ...sentences,
+    isPresent
+      ? `Expect ${whisky.notes}.`
+      : `What you'll mostly taste is ${whisky.notes}.`,
+  ];
+}

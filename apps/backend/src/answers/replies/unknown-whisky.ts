@@ -1,0 +1,51 @@
+import { describeStyle } from "../knowledge/whisky";
+import type { Identification } from "../names/identify-whisky";
+import { joinWithOr } from "../phrasing";
+import type { ParsedQuestion } from "../questions/parse-question";
+import type { Reply } from "./reply";
+
+export function describeCues({ cues }: Identification): Reply {
+  return cues
+    .slice(0, 2)
+    .map(
+      ({ suggestion }, index) =>
+        `${index === 0 ? "Its name suggests" : "It also points to"} ${suggestion}.`,
+    );
+}
+
+function suggestNextStep({
+  subject,
+  others,
+  requests,
+}: ParsedQuestion): string {
+  const topics = requests.map(({ topic }) => topic);
+  const examples = subject.cues[0]?.examples ?? [];
+  const other = others[0]?.whisky;
+  if (other)
+    return `I do know ${other.name}, which is ${describeStyle(other)} with ${other.notes}.`;
+  if (topics.includes("substitute") && examples.length > 0)
+    return `If that's right, ${joinWithOr(examples)} would be a dependable bottle in the same style.`;
+  if (topics.includes("serving"))
+    return "With any whisky, try a sip neat, then add a few drops of water or some ice and see which you prefer.";
+  return subject.cues.length > 0
+    ? "If the label names a distillery, ask me about that and I may know its style."
+    : "Check the spelling against the label, or ask me about the distillery that makes it.";
+}
+
+export function replyToUnknownWhisky(question: ParsedQuestion): Reply {
+  const { subject } = question;
+  if (subject.isPlaceholder)
+    return [
+      "I don't know which whisky you mean.",
+      "Give me the name on a label, even one that you already like, and I can describe it or suggest others.",
+    ];
+  const age = subject.ageInName
+    ? [`The ${subject.ageInName} in the name is probably its age in years.`]
+    : [];
+  return [
+    "I don't know this one, and I'd rather not guess.",
+    ...describeCues(subject),
+    ...age,
+    suggestNextStep(question),
+  ];
+}

@@ -1,0 +1,248 @@
+import {
+  PROMINENT_FLAVOUR_SCORE,
+  type FlavourFamily,
+} from "@valinch/catalogue/flavour-families";
+import { findWordMentions } from "@valinch/catalogue/flavour-mentions";
+import {
+  CATEGORIES,
+  COCKTAILS,
+  FAMILY_WORDING,
+  filterByPattern,
+  isInCategory,
+} from "../knowledge/advice";
+import {
+  estimateAbv,
+  getCharacter,
+  getIntensity,
+  type Whisky,
+} from "../knowledge/whisky";
+import { COOKING_PATTERN } from "../questions/topics";
+import { matchWords } from "../word-pattern";
+
+export interface Constraint {
+  /** Follows "something": an adjective ("cheaper") or, with `isQualifier`, a phrase ("from Japan"). */
+  label: string;
+  isQualifier?: boolean;
+  family?: FlavourFamily;
+  accepts: (candidate: Whisky, reference: Whisky) => boolean;
+}
+
+const TYPICAL_ABV = 43;
+/** The usual upper price of tiers 1 to 4, in pounds. */
+const PRICE_TIER_CEILINGS = [28, 45, 75, 160];
+const BUDGET_PATTERN =
+  /\b(?:under|below|less than|up to|max|budget(?: is| of)?|around|about) (\d{2,3})\b(?! (percent|years?|abv|proof))/;
+const EXCLUSION_PREFIX =
+  /\b(not|isnt|arent|non|no|without|outside|except|other than|but not|instead of|hates?|dislike|(dont|doesnt) (like|want)|cant stand|minus|zero)( (a|an|the|of|from|any|all|that))* $/;
+const REDUCTION_PREFIX =
+  /\b(less|lower|lighter on|too|not (as|so|quite so)|isnt (as|so)|(so|as) much|half|tone down|dial down)( (much|the|of|a))* $/;
+
+function getAbv(whisky: Whisky): number {
+  return estimateAbv(whisky) ?? TYPICAL_ABV;
+}
+
+function getRichness({ profile }: Whisky): number {
+  return profile.smoke + profile.driedFruit + profile.oak;
+}
+
+const FIXED_CONSTRAINTS: readonly (Constraint & { pattern: RegExp })[] = [
+  {
+    pattern: matchWords`cheap\w*|budget(?! (is |of )?\d)|afford\w*|inexpensive|(less|too|so|as) (expensive|pric[ei]y|dear|money|costly)|poor mans|(costs?|for|spend|pay) less(?! \w*(smok|peat))|(lower|half the|the) price|break the bank|better value|wallet|skint`,
+    label: "cheaper",
+    accepts: (candidate, reference) =>
+      candidate.priceTier < Math.min(reference.priceTier, 4),
+  },
+  {
+    pattern: matchWords`(step|level|move) up|upgrade|premium|fancier|posher|splurge|splash out|more expensive|higher end|special occasion`,
+    label: "a step up",
+    accepts: (candidate, reference) =>
+      candidate.priceTier > reference.priceTier,
+  },
+  {
+    pattern: matchWords`(easier|easy|hard|impossible) to (find|get|buy)|(cant|cannot|never|actually) (find|get|buy)|sold out|out of stock|availab\w+|supermarkets?|discontinued|more common`,
+    label: "easy to find",
+    accepts: ({ availability }) => availability === "wide",
+  },
+  {
+    pattern: matchWords`weaker|(less|not as|not so|too) (strong|alcohol|boozy|hot)|lower (abv|proof|strength|alcohol|in alcohol)`,
+    label: "lower in strength",
+    accepts: (candidate, reference) =>
+      candidate.abvs.length > 0 && getAbv(candidate) <= getAbv(reference) - 2,
+  },
+  {
+    pattern: matchWords`stronger|higher (abv|proof|strength)|cask strength|barrel proof|more (punch|kick)`,
+    label: "higher in strength",
+    accepts: (candidate, reference) =>
+      getAbv(candidate) >= getAbv(reference) + 4,
+  },
+  {
+    pattern: matchWords`smooth(er)?|gentler?|milder|softer|mellower|(less|too|not as) (harsh|intense|burn|rough)|easier (to drink|drinking)|beginner|approachable`,
+    label: "gentle",
+    accepts: (candidate, reference) =>
+      getIntensity(candidate) < Math.max(1, getIntensity(reference)),
+  },
+  {
+    pattern: matchWords`lighter(?! on)`,
+    label: "lighter",
+    accepts: (candidate, reference) =>
+      getRichness(candidate) < getRichness(reference),
+  },
+  {
+    pattern: matchWords`richer|fuller|heavier|bolder`,
+    label: "richer",
+    accepts: (candidate, reference) =>
+      getRichness(candidate) > getRichness(reference) + 1,
+  },
+  {
+    pattern: matchWords`drier|dryer`,
+    label: "drier",
+    family: "sweet",
+    accepts: (candidate, reference) =>
+      candidate.profile.sweet < reference.profile.sweet,
+  },
+  {
+    pattern: matchWords`older`,
+    label: "older",
+    accepts: (candidate, reference) =>
+      (candidate.ageYears ?? 0) > (reference.ageYears ?? 10),
+  },
+];
+
+function readBudget(text: string): Constraint[] {
+  const amount = Number(BUDGET_PATTERN.exec(text)?.[1]);
+  if (!amount) return [];
+  const maxTier = Math.max(
+    1,
+    PRICE_TIER_CEILINGS.filter((ceiling) => ceiling <= amount * 1.15).length,
+  );
+  return [
+    {
+      label: "nearer that budget",
+      accepts: ({ priceTier }) => priceTier <= maxTier,
+    },
+  ];
+}
+
+function readFlavours(text: string): Constraint[] {
+  return findWordMentions(text).flatMap(
+    ({ word: { family }, start, end, isNegated }): Constraint[] => {
+      const prefix = text.slice(0, start);
+      if (
+        !family ||
+        (/\b(single|blended|a|another|other) $/.test(prefix) &&
+          family === "malt")
+      )
+        return [];
+      const { adjective, comparative, noun } = FAMILY_WORDING[family];
+      const getScore = ({ profile }: Whisky) => profile[family];
+
+      if (REDUCTION_PREFIX.test(prefix)) {
+        // One point below the maximum still tastes much the same.
+        return [
+          {
+            family,
+            label: `less ${adjective}`,
+            accepts: (candidate, reference) =>
+              getScore(candidate) < Math.min(getScore(reference), 4),
+          },
+        ];
+      }
+      if (isNegated || EXCLUSION_PREFIX.test(prefix)) {
+        const maxScore = family === "smoke" ? 0 : 2;
+        return [
+          {
+            family,
+            label: `without ${maxScore === 0 ? "the" : "much"} ${noun}`,
+            isQualifier: true,
+            accepts: (candidate) => getScore(candidate) <= maxScore,
+          },
+        ];
+      }
+      if (
+        /\b(more|extra|bigger)( of the)? $/.test(prefix) ||
+        /(ier|sweeter)$/.test(text.slice(start, end))
+      )
+        return [
+          {
+            family,
+            label: comparative,
+            accepts: (candidate, reference) =>
+              getScore(candidate) > Math.max(getScore(reference), 1),
+          },
+        ];
+      if (
+        /\b(something|anything|but|still|also|a|another|as|equally) $/.test(
+          prefix,
+        ) &&
+        !COOKING_PATTERN.test(text)
+      )
+        return [
+          {
+            label: adjective,
+            accepts: (candidate) =>
+              getScore(candidate) >= PROMINENT_FLAVOUR_SCORE,
+          },
+        ];
+      return [];
+    },
+  );
+}
+
+function readCategories(text: string): Constraint[] {
+  return filterByPattern(CATEGORIES, text).flatMap((category) => {
+    const prefix = text.slice(0, text.search(category.pattern));
+    // "This bourbon" and "when I was in Japan" describe; they do not ask.
+    if (/\b(this|my|favou?rite|in|to) $/.test(prefix)) return [];
+    const isExcluded = EXCLUSION_PREFIX.test(prefix);
+    const [inclusion, exclusion] = category.styles
+      ? ["among the", "outside the"]
+      : ["from", "from outside"];
+    return {
+      label: `${isExcluded ? exclusion : inclusion} ${category.label}`,
+      isQualifier: true,
+      accepts: (candidate: Whisky) =>
+        isInCategory(candidate, category) !== isExcluded,
+    };
+  });
+}
+
+function readPurpose(text: string): Constraint[] {
+  const [cocktail] = filterByPattern(COCKTAILS, text);
+  if (cocktail || /\b(cocktails?|mixing|mix)\b/.test(text)) {
+    const accepts = (candidate: Whisky) =>
+      candidate.priceTier <= 2 &&
+      (cocktail?.suits.includes(getCharacter(candidate)) ?? true);
+    return [
+      {
+        label: `to use in ${cocktail?.label ?? "cocktails"}`,
+        isQualifier: true,
+        accepts,
+      },
+    ];
+  }
+  return COOKING_PATTERN.test(text)
+    ? [
+        {
+          label: "to cook with",
+          isQualifier: true,
+          accepts: ({ priceTier }) => priceTier === 1,
+        },
+      ]
+    : [];
+}
+
+/** Returns what `questionText` asks of a substitute, most binding first. */
+export function readConstraints(questionText: string): Constraint[] {
+  const constraints = [
+    ...readCategories(questionText),
+    ...readPurpose(questionText),
+    ...readFlavours(questionText),
+    ...filterByPattern(FIXED_CONSTRAINTS, questionText),
+    ...readBudget(questionText),
+  ];
+  return [
+    ...new Map(
+      constraints.map((constraint) => [constraint.label, constraint]),
+    ).values(),
+  ];
+}
