@@ -1,7 +1,13 @@
 import { readFileSync } from "node:fs";
 import { splitSentences } from "../src/answers/phrasing";
 
-export const QUESTION_SET_NAMES = ["development", "held-out"];
+export const QUESTION_SET_NAMES = [
+  "development",
+  "held-out",
+  "varied-styles-1",
+  "varied-styles-2",
+  "moderation",
+];
 
 export interface EvaluationCase {
   kind: string;

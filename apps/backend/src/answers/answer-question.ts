@@ -1,7 +1,8 @@
 import { composeAnswer } from "./compose-answer";
 import { identifyWhisky } from "./names/identify-whisky";
-import { findModerationReply } from "./questions/moderation";
+import { findModerationReply } from "./moderation/find-moderation-reply";
 import { parseQuestion, type ParsedQuestion } from "./questions/parse-question";
+import type { Topic } from "./questions/topics";
 import { OFF_TOPIC_REPLY } from "./replies/general";
 import type { Reply } from "./replies/reply";
 import {
@@ -11,16 +12,22 @@ import {
 } from "./replies/topic-replies";
 import { replyToUnknownWhisky } from "./replies/unknown-whisky";
 
+/** Topics whose answer is the same for every bottling of a brand, known or not. */
+const BRAND_TOPICS: readonly Topic[] = ["origin", "history", "pronunciation"];
+
 function createReplies(question: ParsedQuestion): Reply[] {
   const { requests, subject, questionText } = question;
   const { whisky } = subject;
   if (whisky) {
+    const name = subject.isUnknownBottling
+      ? `the usual ${whisky.name}`
+      : whisky.name;
     return requests.map(({ topic, clauseText }, index) =>
       TOPIC_REPLIES[topic]({
         ...question,
         whisky,
         clauseText,
-        name: index === 0 ? whisky.name : "it",
+        name: index === 0 ? name : "it",
         isOnlyReply: requests.length === 1,
       }),
     );
@@ -51,5 +58,12 @@ export function answerQuestion({
 
   const parsedQuestion = parseQuestion(question, named);
   if (parsedQuestion.requests.length === 0) return OFF_TOPIC_REPLY.join(" ");
-  return composeAnswer(createReplies(parsedQuestion), parsedQuestion.subject);
+
+  const isAboutBrand = parsedQuestion.requests.every(
+    ({ topic }) => BRAND_TOPICS.includes(topic) || isGeneralTopic(topic),
+  );
+  const subject = isAboutBrand
+    ? { ...parsedQuestion.subject, isUnknownBottling: false }
+    : parsedQuestion.subject;
+  return composeAnswer(createReplies({ ...parsedQuestion, subject }), subject);
 }

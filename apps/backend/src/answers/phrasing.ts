@@ -17,8 +17,9 @@ export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Fits a catalogue sentence into another. A leading proper noun keeps its capital. */
 export function lowerCaseFirst(text: string): string {
-  return /^(Christmas|Ibérico|Roquefort)/.test(text)
+  return /^(American|Christmas|Ibérico|Pedro|Roquefort)/.test(text)
     ? text
     : text.charAt(0).toLowerCase() + text.slice(1);
 }

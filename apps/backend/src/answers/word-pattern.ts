@@ -10,3 +10,8 @@ export function matchWords(
 ): RegExp {
   return compileWordPattern(String.raw(template, ...fragments));
 }
+
+/** Returns a group that matches any of the patterns of `items`. */
+export function joinPatterns(items: readonly { pattern: RegExp }[]): string {
+  return `(${items.map(({ pattern }) => pattern.source).join("|")})`;
+}

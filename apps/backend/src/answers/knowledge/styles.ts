@@ -16,42 +16,53 @@ export type Style = (typeof STYLES)[number];
 export const STYLE_DETAILS: Record<Style, { label: string; recipe: string }> = {
   singleMalt: {
     label: "single malt",
-    recipe: "malted barley at a single distillery",
+    recipe:
+      "A single malt is distilled entirely from malted barley, at one distillery.",
   },
   blendedMalt: {
     label: "blended malt",
-    recipe: "malt whiskies of more than one distillery, with no grain whisky",
+    recipe:
+      "A blended malt combines malted-barley whiskies from more than one distillery, with no grain whisky.",
   },
   blend: {
     label: "blend",
-    recipe: "fuller-flavoured whiskies married with lighter grain whisky",
+    recipe:
+      "A blend marries fuller-flavoured whiskies with a lighter one, usually distilled from wheat or maize.",
   },
   grain: {
     label: "grain whisky",
-    recipe: "mostly wheat or maize, in a column still",
+    recipe:
+      "Grain whisky is distilled in a column still, mostly from wheat or maize.",
   },
   potStill: {
     label: "single pot still whiskey",
-    recipe: "both malted and unmalted barley at a single distillery",
+    recipe:
+      "That style uses both malted and unmalted barley, which gives it a creamy, spicy character.",
   },
   bourbon: {
     label: "bourbon",
-    recipe: "at least 51% corn, and aged in new charred oak",
+    recipe:
+      "Bourbon is at least 51% corn, usually with some rye and malted barley, and is aged in new charred oak.",
   },
   wheatedBourbon: {
     label: "wheated bourbon",
-    recipe: "at least 51% corn, with wheat in place of the usual rye",
+    recipe:
+      "Like all bourbon it is at least 51% corn, but wheat replaces the usual rye and makes it softer.",
   },
   tennessee: {
     label: "Tennessee whiskey",
     recipe:
-      "mostly corn, like bourbon, but filtered through maple charcoal before ageing",
+      "It is distilled mostly from corn, like bourbon, but filtered through maple charcoal before ageing.",
   },
   rye: {
     label: "rye whiskey",
-    recipe: "at least 51% rye, and aged in new charred oak",
+    recipe:
+      "American rye is distilled from at least 51% rye and aged in new charred oak.",
   },
-  worldRye: { label: "rye whisky", recipe: "mostly or wholly rye" },
+  worldRye: {
+    label: "rye whisky",
+    recipe: "Rye is its main grain, which is where the spice comes from.",
+  },
 };
 
 export const COUNTRY_ADJECTIVES = {

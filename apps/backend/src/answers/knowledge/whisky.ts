@@ -80,8 +80,15 @@ export function getIntensity(whisky: Whisky): 0 | 1 | 2 {
 /** Returns a noun phrase such as "an Islay single malt" or "a blended Scotch". */
 export function describeStyle({ country, region, style }: Whisky): string {
   const { label } = STYLE_DETAILS[style];
-  if (style === "tennessee" || style === "rye") return addArticle(label);
+  if (
+    style === "tennessee" ||
+    style === "rye" ||
+    (!region && label.includes("bourbon"))
+  )
+    return addArticle(label);
   if (country === "Scotland" && style === "blend") return "a blended Scotch";
+  if (country === "Scotland" && !region && style !== "grain")
+    return `a ${label} Scotch`;
   const origin =
     region === "Islands" ? "island" : (region ?? COUNTRY_ADJECTIVES[country]);
   return addArticle(`${origin} ${label}`);

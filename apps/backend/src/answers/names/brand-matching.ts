@@ -1,5 +1,5 @@
 import { tokenizeText } from "@valinch/text/search-text";
-import { BRANDS, type Brand } from "../knowledge/brands";
+import { BRANDS, type Brand } from "../knowledge/brand-list";
 import { createPhoneticKey, isCloseSpelling } from "./spelling";
 
 interface IndexEntry {
@@ -17,6 +17,7 @@ export interface BrandMatch extends IndexEntry {
 
 const MAX_NAME_TOKEN_COUNT = 4;
 const MIN_FUZZY_KEY_LENGTH = 5;
+const MIN_FUZZY_PHONETIC_KEY_LENGTH = 7;
 
 /** Separates digits from letters, so that "HP12" gives two tokens. */
 export function tokenizeWithNumbers(text: string): string[] {
@@ -54,7 +55,8 @@ function findMisspeltEntry(key: string): IndexEntry | undefined {
     entries.find(({ phoneticKey }) => phoneticKey === typedKey) ??
     entries.find(
       (entry) =>
-        isCloseSpelling(typedKey, entry.phoneticKey) ||
+        (entry.phoneticKey.length >= MIN_FUZZY_PHONETIC_KEY_LENGTH &&
+          isCloseSpelling(typedKey, entry.phoneticKey)) ||
         isCloseSpelling(key, entry.key),
     )
   );
@@ -64,6 +66,7 @@ function findMisspeltEntry(key: string): IndexEntry | undefined {
 export function matchBrandAt(
   tokens: readonly string[],
   startIndex: number,
+  mayBeMisspelt: (words: string[]) => boolean = () => true,
 ): BrandMatch | undefined {
   let match: BrandMatch | undefined;
   let key = "";
@@ -71,7 +74,11 @@ export function matchBrandAt(
   for (let endIndex = startIndex + 1; endIndex <= lastIndex; endIndex++) {
     key += tokens[endIndex - 1];
     const exactEntry = ENTRIES_BY_KEY.get(key);
-    const entry = exactEntry ?? findMisspeltEntry(key);
+    const entry =
+      exactEntry ??
+      (mayBeMisspelt(tokens.slice(startIndex, endIndex))
+        ? findMisspeltEntry(key)
+        : undefined);
     // "Jack Danials" extends "Jack", but "Ardbeg a" must not extend "Ardbeg".
     const isLongerName =
       entry?.brand === match?.brand && entry?.key !== match?.key;

@@ -1,7 +1,15 @@
 import { tokenizeName } from "@valinch/catalogue/name-tokens";
-import { filterByPattern, NAME_CUES, type NameCue } from "../knowledge/advice";
-import type { Bottling, Brand } from "../knowledge/brands";
-import { COUNTRY_ADJECTIVES, STYLE_DETAILS } from "../knowledge/styles";
+import {
+  filterByPattern,
+  NAME_CUES,
+  type NameCue,
+} from "../knowledge/advice-tables";
+import type { Bottling, Brand } from "../knowledge/brand-list";
+import {
+  COUNTRY_ADJECTIVES,
+  STYLE_DETAILS,
+  type Style,
+} from "../knowledge/styles";
 import { estimateAbv, type Whisky } from "../knowledge/whisky";
 import { matchWords } from "../word-pattern";
 import { matchBrandAt, tokenizeWithNumbers } from "./brand-matching";
@@ -15,8 +23,8 @@ export interface Identification {
   isAssumedBottling?: boolean;
   /** The name gave a bottling that is not in the knowledge, so `whisky` is the house style. */
   isUnknownBottling?: boolean;
-  /** The name is a stand-in such as "whisky" or "not sure". */
-  isPlaceholder?: boolean;
+  /** The normalized name, when it is generic, as "bourbon" and "not sure" are. */
+  genericName?: string;
   /** What the unrecognised part of the name suggests. */
   cues: NameCue[];
   ageInName?: number;
@@ -29,9 +37,14 @@ const ABV_TOLERANCE = 5;
 const FILLER_WORD = matchWords`
   whiske?y|whiskies|a|an|of|my|and|bottle|distillery|isle|abv|vol|proof|straight
   standard|regular|normal|suntory|kentucky|sour|mash|triple|distilled|gift|s`;
-const PLACEHOLDER_WORD = matchWords`
-  any|anything|general|question|none|n|na|not|sure|idk|dunno|unknown|help|hi|x|both|two|various|comparison
-  scotch|bourbon|single|malt|see|below`;
+const GENERIC_WORD = matchWords`
+  any|anything|general|question|none|n|na|not|sure|idk|dunno|unknown|help|hi|x
+  both|two|various|comparison|scotch|bourbon|single|malt|see|below
+  rye|irish|japanese`;
+const STYLE_SYNONYMS: Partial<Record<Style, string>> = {
+  blend: "blended",
+  tennessee: "bourbon",
+};
 
 function readAge(tokens: readonly string[]): number | undefined {
   const age =
@@ -46,8 +59,7 @@ function listDistinctiveTokens(
   tokens: readonly string[],
   { brandName, country, region = "", style }: Whisky,
 ): string[] {
-  const otherWords =
-    { blend: "blended", tennessee: "bourbon" }[style as string] ?? "";
+  const otherWords = STYLE_SYNONYMS[style] ?? "";
   const labelText =
     ` ${brandName} ${COUNTRY_ADJECTIVES[country]} ${region} ${STYLE_DETAILS[style].label} ${otherWords} `.toLowerCase();
   return tokens.filter(
@@ -63,18 +75,6 @@ function matchesBottling(
   return listDistinctiveTokens(tokens, whisky).every((token) =>
     labelTokens.some((labelToken) => isCloseSpelling(token, labelToken)),
   );
-}
-
-function applyCues(houseStyle: Whisky, cues: readonly NameCue[]): Whisky {
-  const whisky = { ...houseStyle, profile: { ...houseStyle.profile } };
-  for (const { family, style, isCaskStrength } of cues) {
-    if (family) whisky.profile[family] = Math.max(whisky.profile[family], 4);
-    // Outside the United States, "rye" in a name is often just the cask.
-    if (style && (style !== "rye" || whisky.country === "United States"))
-      whisky.style = style;
-    whisky.isCaskStrength ||= isCaskStrength;
-  }
-  return whisky;
 }
 
 /** `bottlingName` is what remains of a name without its brand. */
@@ -101,15 +101,16 @@ export function identifyBottling(
       cues: [],
     };
 
+  // "Islay" or "single malt" says nothing new about a brand that is one already.
+  const genericText = tokens
+    .filter((token) => !distinctiveTokens.includes(token))
+    .join(" ");
   const cues = filterByPattern(NAME_CUES, bottlingName).filter(
-    ({ pattern }) =>
-      !pattern.test(
-        tokens.filter((token) => !distinctiveTokens.includes(token)).join(" "),
-      ),
+    ({ pattern }) => !pattern.test(genericText),
   );
   return {
     brand,
-    whisky: applyCues(brand.houseStyle, cues),
+    whisky: brand.houseStyle,
     isUnknownBottling: !isBrandOnly,
     cues,
     ageInName: readAge(tokens),
@@ -142,11 +143,13 @@ export function identifyWhisky(name: string): Identification {
           identification.cues.length === 0));
     if (!(isNickname && isUnexplained)) return identification;
   }
+  const text = tokens.join(" ");
+  const isGeneric = tokens.every(
+    (token) => FILLER_WORD.test(token) || GENERIC_WORD.test(token),
+  );
   return {
-    isPlaceholder: tokens.every(
-      (token) => FILLER_WORD.test(token) || PLACEHOLDER_WORD.test(token),
-    ),
-    cues: filterByPattern(NAME_CUES, tokens.join(" ")),
+    genericName: isGeneric ? text : undefined,
+    cues: filterByPattern(NAME_CUES, text),
     ageInName: readAge(tokens),
   };
 }

@@ -1,5 +1,5 @@
 import { tokenizeName } from "@valinch/catalogue/name-tokens";
-import type { Brand } from "../knowledge/brands";
+import type { Brand } from "../knowledge/brand-list";
 import { matchWords } from "../word-pattern";
 import { matchBrandAt, type BrandMatch } from "./brand-matching";
 import { identifyBottling, type Identification } from "./identify-whisky";
@@ -8,11 +8,12 @@ import { identifyBottling, type Identification } from "./identify-whisky";
 export const NAME_PLACEHOLDER = "namedwhisky";
 
 const AGE_TOKEN = /^([3-9]|[1-4]\d|50)$/;
-const COMPARISON_WORD = matchWords`than|vs|versus|to|from|and|or|with|like|over|between|use|is`;
+const COMPARISON_WORD = matchWords`
+  than|vs|versus|to|from|and|or|with|like|over|between|use|is`;
 // Names, or near spellings of names, that are also everyday words.
 const EVERYDAY_WORD = matchWords`
-  makers?|mac|jack|beam|cc|pc|bt|sazerac|grouse|powers?|grants?|bells|teachers?|lark|rebel|bullet
-  telling|paddy|laddie|midleton|1792|(the )?lakes|milk honey|well.*|wise.*|books?|brora`;
+  ^(makers|mac|jack|beam|cc|pc|bt|sazerac|grouse|powers|grants|bells|teachers?|lark|rebel|bullets?|telling|markers?|highest|signed|paddy|laddie|midleton|1792|the lakes|milk honey|brora|buffalo sauce)$`;
+const MIN_MISSPELT_NAME_LENGTH = 6;
 const DETERMINER = matchWords`a|an|the|its|my|any|with|roast|at|in`;
 
 function findBottlingEndIndex(
@@ -36,18 +37,24 @@ function findBottlingEndIndex(
   return endIndex;
 }
 
+/** In running text, short words resemble many names: "makes" is close to "Maker's", and "a more" to "Ardmore". */
+function mayBeMisspeltName(words: string[]): boolean {
+  return (
+    words.length <= 2 &&
+    words.every((word) => word.length > 3) &&
+    words.join("").length >= MIN_MISSPELT_NAME_LENGTH &&
+    !EVERYDAY_WORD.test(words.join(" "))
+  );
+}
+
 function isEverydayUse(
   tokens: readonly string[],
-  { startIndex, endIndex, key }: BrandMatch,
+  { startIndex, endIndex }: BrandMatch,
 ): boolean {
-  const words = tokens.slice(startIndex, endIndex);
-  const text = words.join(" ");
-  const isMisspelt = words.join("") !== key;
-  // Short everyday words run together resemble many names: "a more" is close to "Ardmore".
-  if (isMisspelt && words.length > 1 && words.some((word) => word.length <= 3))
-    return true;
-  if (EVERYDAY_WORD.exec(text)?.[0] !== text) return false;
-  return isMisspelt || DETERMINER.test(tokens[startIndex - 1] ?? "");
+  return (
+    EVERYDAY_WORD.test(tokens.slice(startIndex, endIndex).join(" ")) &&
+    DETERMINER.test(tokens[startIndex - 1] ?? "")
+  );
 }
 
 /** Finds the whiskies that `tokens` name. "Than the 18" names a bottling of `subjectBrand`. */
@@ -58,7 +65,7 @@ export function extractMentions(
   const mentions: Identification[] = [];
   const maskedTokens: string[] = [];
   for (let index = 0; index < tokens.length;) {
-    const candidate = matchBrandAt(tokens, index);
+    const candidate = matchBrandAt(tokens, index, mayBeMisspeltName);
     const match =
       candidate && !isEverydayUse(tokens, candidate) ? candidate : undefined;
     const mayNameSibling =

@@ -8,6 +8,7 @@ const MIN_LENGTH_FOR_TRANSPOSITION = 5;
 export function createPhoneticKey(word: string): string {
   return word
     .replace(/ph/g, "f")
+    .replace(/([bd])h/g, "$1")
     .replace(/c[hk]?/g, "k")
     .replace(/y|ie|ee/g, "i")
     .replace(/oo/g, "u")
@@ -21,7 +22,7 @@ function sortLetters(word: string): string {
 /** Strict, because an unknown whisky must not be given the facts of the nearest spelling. */
 export function isCloseSpelling(typed: string, expected: string): boolean {
   if (typed === expected) return true;
-  if (typed[0] !== expected[0] || Math.abs(typed.length - expected.length) > 2)
+  if (typed[0] !== expected[0] || Math.abs(typed.length - expected.length) > 1)
     return false;
 
   // "Glen" starts dozens of names, so it earns no tolerance.

@@ -1,16 +1,21 @@
-import { isCloseSpelling } from "../names/spelling";
+import { createPhoneticKey, isCloseSpelling } from "../names/spelling";
+
+const MIN_TYPO_LENGTH = 5;
 
 const KEYWORDS =
-  `taste flavour finish smoky smokier sweeter sherry smooth strong strength substitute alternative
+  `taste japanese scotch peaty fruity spicy flavour finish smoky smokier sweeter sherry smooth strong strength substitute alternative
   similar instead replace equivalent recommend something cheaper expensive beginner cocktail manhattan
   fashioned compare difference different pronounce history region bourbon chocolate cheese water alcohol
   alcoholic drunk hammered driving pregnant pregnancy breastfeeding antibiotics antidepressants medication
   medicine medicinal paracetamol ibuprofen depressed anxiety`.split(/\s+/);
+const KEYWORDS_BY_SOUND = new Map(
+  KEYWORDS.map((keyword) => [createPhoneticKey(keyword), keyword]),
+);
 
 // Real words that are one or two edits from a keyword.
 const CORRECT_WORDS = new Set([
   ...KEYWORDS,
-  ..."smoker drying diving compared replaced finished fashion cheers meditation expansive pronounced regain alternate".split(
+  ..."smoker deriving excessive expressive extensive favour string cheesy drying diving compared replaced finished fashion cheers meditation expansive pronounced regain alternate".split(
     " ",
   ),
 ]);
@@ -27,12 +32,14 @@ const SHORTHAND = new Map(
     something: "smth sth sumthing somethin",
     with: "w wiv wit wth",
     good: "gud",
-    from: "frm",
+    from: "frm form",
+    is: "iz",
     you: "u",
     smoky: "smokey smoaky smokie",
     peaty: "peety peatey",
     sweet: "swet sweat",
     food: "fud",
+    fruity: "frooty fruty",
     drunk: "drnk drunkk",
   }).flatMap(([word, variants]) =>
     variants.split(" ").map((variant) => [variant, word] as const),
@@ -41,9 +48,11 @@ const SHORTHAND = new Map(
 
 /** Corrects only the words on which understanding a question depends. */
 export function correctTypo(token: string): string {
-  if (CORRECT_WORDS.has(token)) return token;
+  const expansion = SHORTHAND.get(token);
+  if (expansion || token.length < MIN_TYPO_LENGTH || CORRECT_WORDS.has(token))
+    return expansion ?? token;
   return (
-    SHORTHAND.get(token) ??
+    KEYWORDS_BY_SOUND.get(createPhoneticKey(token)) ??
     KEYWORDS.find((keyword) => isCloseSpelling(token, keyword)) ??
     token
   );

@@ -1,4 +1,8 @@
-import { CATEGORIES, filterByPattern, isInCategory } from "../knowledge/advice";
+import {
+  CATEGORIES,
+  filterByPattern,
+  isInCategory,
+} from "../knowledge/advice-tables";
 import { formatCountry, STYLE_DETAILS } from "../knowledge/styles";
 import { describeStyle } from "../knowledge/whisky";
 import { splitSentences } from "../phrasing";
@@ -25,15 +29,20 @@ export function replyToOrigin(context: ReplyContext): Reply {
   const country = clauseText.includes("country")
     ? ` from ${formatCountry(whisky.country)}`
     : "";
+  const namesRegion =
+    whisky.region !== undefined && whisky.place.includes(whisky.region);
+  const style = describeStyle(
+    namesRegion ? { ...whisky, region: undefined } : whisky,
+  );
   return [
-    `${formatCategoryVerdict(context)}${name} is ${describeStyle(whisky)}${country}, made ${whisky.place}.`,
+    `${formatCategoryVerdict(context)}${name} is ${style}${country}, made ${whisky.place}.`,
   ];
 }
 
 export function replyToStyle(context: ReplyContext): Reply {
   return [
     ...replyToOrigin(context),
-    `That means it comes from ${STYLE_DETAILS[context.whisky.style].recipe}.`,
+    STYLE_DETAILS[context.whisky.style].recipe,
   ];
 }
 

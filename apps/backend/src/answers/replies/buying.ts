@@ -47,7 +47,16 @@ export function replyToPrice({
       ];
 }
 
-export function replyToAvailability({ whisky, name }: ReplyContext): Reply {
+export function replyToAvailability({
+  whisky,
+  name,
+  subject,
+}: ReplyContext): Reply {
+  if (subject.isUnknownBottling)
+    return [
+      `I don't know how easy that ${whisky.brandName} is to find.`,
+      "A whisky specialist is the best place to ask.",
+    ];
   return [
     `${name} ${AVAILABILITY_DESCRIPTIONS[whisky.availability]}.`,
     "I can't see current stock, and it differs from country to country.",
@@ -89,7 +98,7 @@ export function replyToBeginner({
     (other) =>
       getIntensity(other) === 0 &&
       other.availability === "wide" &&
-      other.priceTier <= 2,
+      other.priceTier === 2,
   )
     .slice(0, 2)
     .map((other) => other.name);

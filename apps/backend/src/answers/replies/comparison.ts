@@ -1,16 +1,19 @@
 import type { FlavourFamily } from "@valinch/catalogue/flavour-families";
+import { compareProfiles } from "@valinch/catalogue/similarity";
 import {
-  compareProfiles,
-  getProfileSimilarity,
-} from "@valinch/catalogue/similarity";
-import { FAMILY_WORDING } from "../knowledge/advice";
+  COCKTAILS,
+  FAMILY_WORDING,
+  filterByPattern,
+} from "../knowledge/advice-tables";
 import {
   describeStyle,
   estimateAbv,
+  getCharacter,
   getIntensity,
   type Whisky,
 } from "../knowledge/whisky";
 import { joinWithAnd } from "../phrasing";
+import { isCloseInStyle } from "../substitutes/ranking";
 import { listAskedFlavours } from "./flavour";
 import { formatVerdict, type Reply, type ReplyContext } from "./reply";
 
@@ -21,9 +24,6 @@ interface Scale {
   getValue: (whisky: Whisky) => number | null | undefined;
   formatValue?: (whisky: Whisky) => string;
 }
-
-const CLOSE_SIMILARITY = 0.82;
-const DISTANT_SIMILARITY = 0.7;
 
 const SCALES: readonly (Scale & { pattern: RegExp })[] = [
   {
@@ -100,25 +100,40 @@ function describeLead(
   return nouns.length > 0 ? [`${name} has more ${joinWithAnd(nouns)}`] : [];
 }
 
+function summarizeComparison(
+  whisky: Whisky,
+  other: Whisky,
+  clauseText: string,
+): string {
+  const [cocktail] = filterByPattern(COCKTAILS, clauseText);
+  const [suitable, alsoSuitable] = [whisky, other].filter((candidate) =>
+    cocktail?.suits.includes(getCharacter(candidate)),
+  );
+  if (cocktail && suitable)
+    return alsoSuitable
+      ? `Either works in ${cocktail.label}`
+      : `${suitable.name} is the better fit for ${cocktail.label}`;
+
+  const isSwap = /instead|\bsub|replace|swap|alternative|stand in/.test(
+    clauseText,
+  );
+  if (!isSwap && /better|best|prefer|should i/.test(clauseText))
+    return "It comes down to taste";
+  if (isCloseInStyle(whisky, other))
+    return isSwap ? "That swap works well" : "They are close in style";
+  if (getCharacter(whisky) === getCharacter(other))
+    return isSwap
+      ? "It's a workable swap, but you'll notice it"
+      : "They are the same kind of whisky, but easy to tell apart";
+  return isSwap ? "That isn't a close swap" : "They are quite different";
+}
+
 function compareOverall(
   whisky: Whisky,
   other: Whisky,
   clauseText: string,
 ): string {
-  const similarity = getProfileSimilarity(whisky.profile, other.profile);
-  const isSwap = /instead|\bsub|replace|swap|alternative|stand in/.test(
-    clauseText,
-  );
-  let verdict = isSwap
-    ? "It's a workable swap, but you'll notice it"
-    : "They have some common ground";
-  if (similarity >= CLOSE_SIMILARITY)
-    verdict = isSwap ? "That swap works well" : "They are close in style";
-  if (similarity < DISTANT_SIMILARITY)
-    verdict = isSwap ? "That isn't a close swap" : "They are very different";
-  if (/better|best|prefer|should i/.test(clauseText))
-    verdict = "It comes down to taste";
-
+  const verdict = summarizeComparison(whisky, other, clauseText);
   const { stronger, weaker } = compareProfiles(whisky.profile, other.profile);
   const leads = [
     ...describeLead(whisky, weaker),

@@ -11,7 +11,7 @@ import {
   listFamilyWords,
   type FlavourWord,
 } from "@valinch/catalogue/flavour-words";
-import { FAMILY_WORDING } from "../knowledge/advice";
+import { FAMILY_WORDING } from "../knowledge/advice-tables";
 import type { Whisky } from "../knowledge/whisky";
 import { formatVerdict, type Reply, type ReplyContext } from "./reply";
 import { getTastingText } from "./taste";
@@ -60,14 +60,16 @@ function assessFamily(whisky: Whisky, { family }: FlavourWord): Finding {
 }
 
 function assessNote(whisky: Whisky, word: FlavourWord): Finding {
-  const note = word.word === "medicinal" ? "a medicinal note" : word.word;
+  if (whisky.profile[word.family] === 0 && word.family === "smoke")
+    return assessFamily(whisky, word);
+  const note = word.word === "medicinal" ? "a medicinal streak" : word.word;
   const isNoted = findFlavourWords(getTastingText(whisky)).some((noted) =>
     ` ${noted.word}`.endsWith(` ${word.word}`),
   );
   if (isNoted)
     return {
       isPresent: true,
-      predicate: `does have ${word.word === "medicinal" ? note : `a note of ${note}`}`,
+      predicate: `has ${word.word === "medicinal" ? note : `a clear note of ${note}`}`,
     };
   return whisky.profile[word.family] >= PROMINENT_FLAVOUR_SCORE
     ? {
@@ -128,6 +130,6 @@ export function replyToFlavour({
     ...sentences,
     isPresent
       ? `Expect ${whisky.notes}.`
-      : `What you'll mostly taste is ${whisky.notes}.`,
+      : `It's mostly about ${whisky.notes}.`,
   ];
 }

@@ -3,7 +3,7 @@ import {
   filterByPattern,
   GENERAL_NOTES,
   GLOSSARY,
-} from "../knowledge/advice";
+} from "../knowledge/advice-tables";
 import { getCharacter, type Whisky } from "../knowledge/whisky";
 import { splitSentences } from "../phrasing";
 import { COOKING_PATTERN } from "../questions/topics";
@@ -19,6 +19,7 @@ interface GeneralContext {
 export const OFF_TOPIC_REPLY: Reply = [
   "I don't know the answer to that one.",
   "I can tell you how a whisky tastes, where it's from, how to serve it, what to eat with it, how it compares with another or what to try instead.",
+  "For anything about your health or whether it is safe to drink, please ask a doctor.",
 ];
 
 export function replyToDefinition({ clauseText }: GeneralContext): Reply {

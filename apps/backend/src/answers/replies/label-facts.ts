@@ -6,7 +6,7 @@ const MIN_WHISKY_ABV = 40;
 
 export function replyToAge({ whisky, name, subject }: ReplyContext): Reply {
   const explanation =
-    "That is the age of the youngest whisky in the bottle, and it doesn't age further in glass.";
+    "The number counts the youngest whisky in the bottle, and ageing stops once it leaves the cask.";
   if (subject.ageInName)
     return [
       `Going by its name, it is ${subject.ageInName} years old.`,
@@ -24,18 +24,25 @@ export function replyToAge({ whisky, name, subject }: ReplyContext): Reply {
     ];
   if (subject.isAssumedBottling)
     return [
-      `The best-known bottling, ${whisky.name}, is ${whisky.ageYears} years old.`,
+      `The usual ${whisky.brandName} bottling is ${whisky.ageYears} years old${whisky.name.includes(String(whisky.ageYears)) ? "" : `, and sold as ${whisky.name}`}.`,
       "Check your label in case yours is a different one.",
     ];
-  return [`${name} is ${whisky.ageYears} years old.`, explanation];
+  return [
+    `${name} has spent at least ${whisky.ageYears} years in oak.`,
+    explanation,
+  ];
 }
 
 export function replyToStrength({
   whisky,
   name,
+  subject,
   clauseText,
 }: ReplyContext): Reply {
-  const { abvs, catalogueBottle, isCaskStrength } = whisky;
+  const { abvs, catalogueBottle } = whisky;
+  const isCaskStrength = [whisky, ...subject.cues].some(
+    (source) => source.isCaskStrength,
+  );
   const highStrengthAdvice =
     "That is strong, so pour a smaller measure and keep water to hand.";
   if (abvs.length === 0) {
@@ -54,15 +61,13 @@ export function replyToStrength({
     ? ` (${joinWithOr(abvs.map((abv) => String(abv * 2)))} US proof)`
     : "";
   const strength = `${name} is bottled at ${joinWithOr(abvs.map((abv) => `${abv}%`))} ABV${proof}${abvs.length > 1 ? ", depending on the market" : ""}.`;
-  if (catalogueBottle?.abvNote)
+  const [abvNote = ""] = splitSentences(catalogueBottle?.abvNote ?? "");
+  if (abvNote.startsWith("Cask strength"))
+    return [`${name} is ${lowerCaseFirst(abvNote)}`, highStrengthAdvice];
+  if (abvNote.startsWith(`Bottled at ${abvs[0]}%`))
     return [
-      strength,
-      ...splitSentences(
-        catalogueBottle.abvNote
-          .replace(/^Bottled at/, "You'll find it at")
-          .replace(/^Raised/, "It was raised")
-          .replace(/^Cask/, "It is cask"),
-      ),
+      `${name} is ${lowerCaseFirst(abvNote)}`,
+      "Your label will say which you have.",
     ];
   if (isHighStrength(whisky)) return [strength, highStrengthAdvice];
   if (abvs.length > 1) return [strength, "Your label will say which you have."];
@@ -79,10 +84,7 @@ export function replyToCask({ whisky, name }: ReplyContext): Reply {
   const caskType = whisky.catalogueBottle?.caskType
     .replace(/, (.* finish)$/, " with an $1")
     .replace(", some", " with some");
-  const cask =
-    caskType && !caskType.startsWith("American")
-      ? lowerCaseFirst(caskType)
-      : (caskType ?? whisky.cask);
+  const cask = caskType ? lowerCaseFirst(caskType) : whisky.cask;
   if (cask)
     return [
       `${name} is matured in ${cask}.`.replace(/in (mostly|mainly)/, "$1 in"),

@@ -14,7 +14,9 @@ export interface ReplyContext extends Omit<ParsedQuestion, "requests"> {
 /** Sentences, with the direct answer first. The rest are dropped from the end when space is short. */
 export type Reply = string[];
 
-const OPEN_QUESTION_WORD = matchWords`how|hows|what|whats|which|why|where|wheres|who|or|not|isnt|describe|tell`;
+const OPEN_QUESTION_WORD = matchWords`
+  how|hows|what|whats|which|why|when|where|wheres|who|or|not|isnt|describe|tell
+  pairing|level`;
 
 /** Returns "yes, " or "no, " when `clauseText` can be answered so, and otherwise "". */
 export function formatVerdict(

@@ -4,7 +4,7 @@ import {
   COCKTAILS,
   filterByPattern,
   FOODS,
-} from "../knowledge/advice";
+} from "../knowledge/advice-tables";
 import {
   estimateAbv,
   getCharacter,
@@ -39,10 +39,10 @@ export function replyToServing({
   const describeIce = (subject: string) =>
     takesIce
       ? `${subject} is good with ice, as ${ice}.`
-      : `Ice is fine with ${subject} if you like it that way, though ${ice}.`;
+      : `You can have ${subject} with ice if you like, though ${ice}.`;
 
   if (!/\b(neat|straight)\b/.test(clauseText)) {
-    if (/water|dilut/.test(clauseText))
+    if (/water|dilut|\btam|soften|too hot/.test(clauseText))
       return [describeWater(whisky, name), describeIce("it")];
     if (/\b(ice|rocks|chilled)\b/.test(clauseText))
       return [
@@ -100,19 +100,15 @@ export function replyToFood({ whisky, name, clauseText }: ReplyContext): Reply {
     whisky.catalogueBottle?.foodPairing ?? `${getAdvice(whisky).foods}.`,
   );
   if (!food)
-    return [
-      `${name} pairs well with ${bestPairing}`,
-      `Anything that flatters its ${whisky.notes} is on the right track.`,
-    ];
+    return [`Try ${name} with ${bestPairing}`, getAdvice(whisky).pairingTip];
 
-  const isSuitable =
-    food.suits.includes(getCharacter(whisky)) ||
-    food.pattern.test(normalizeText(bestPairing));
+  const isBestPairing = food.pattern.test(normalizeText(bestPairing));
+  const isSuitable = isBestPairing || food.suits.includes(getCharacter(whisky));
   return isSuitable
     ? [
         `${formatVerdict(clauseText, true)}${name} goes well with ${food.label}.`,
         food.tip,
-        `My own first choice would be ${bestPairing}`,
+        ...(isBestPairing ? [] : [`Another time, try it with ${bestPairing}`]),
       ]
     : [
         `${name} isn't the best match for ${food.label}.`,

@@ -1,14 +1,31 @@
-import type { FlavourFamily } from "@valinch/catalogue/flavour-families";
-import { compareProfiles } from "@valinch/catalogue/similarity";
-import { FAMILY_WORDING } from "../knowledge/advice";
-import { isHighStrength, type Whisky } from "../knowledge/whisky";
+import type { NameCue } from "../knowledge/advice-tables";
+import type { Whisky } from "../knowledge/whisky";
 import { joinWithAnd, joinWithOr } from "../phrasing";
-import { readConstraints, type Constraint } from "../substitutes/constraints";
-import { rankSubstitutes } from "../substitutes/ranking";
+import { readConstraints } from "../substitutes/constraints";
+import { describeSubstitutes } from "../substitutes/descriptions";
+import type { Constraint } from "../substitutes/fixed-constraints";
+import { rankSubstitutes, SUBSTITUTE_CANDIDATES } from "../substitutes/ranking";
 import type { Reply, ReplyContext } from "./reply";
 
 const MIN_SUBSTITUTE_COUNT = 2;
 const MAX_SUBSTITUTE_COUNT = 3;
+const CUE_FLAVOUR_SCORE = 4;
+
+/** Estimates an unknown bottling from its house style and the cues in its name. */
+function applyCues(houseStyle: Whisky, cues: readonly NameCue[]): Whisky {
+  const whisky = { ...houseStyle, profile: { ...houseStyle.profile } };
+  for (const { family, style, isCaskStrength } of cues) {
+    if (family)
+      whisky.profile[family] = Math.max(
+        whisky.profile[family],
+        CUE_FLAVOUR_SCORE,
+      );
+    // Outside the United States, "rye" in a name is often just the cask.
+    if (style && whisky.country === "United States") whisky.style = style;
+    whisky.isCaskStrength ||= isCaskStrength;
+  }
+  return whisky;
+}
 
 function describeConstraints(constraints: readonly Constraint[]): string {
   const adjectives = constraints
@@ -20,55 +37,6 @@ function describeConstraints(constraints: readonly Constraint[]): string {
   return [joinWithAnd(adjectives), ...qualifiers].join(" ").trim();
 }
 
-/** `position` varies the sentence's shape, so that a list does not repeat itself. */
-function describeSubstitute(
-  reference: Whisky,
-  substitute: Whisky,
-  position: number,
-  askedFamily?: FlavourFamily,
-): string {
-  const { name, notes, profile } = substitute;
-  const { shared, stronger, weaker } = compareProfiles(
-    reference.profile,
-    profile,
-  );
-  const getGap = (family: FlavourFamily) =>
-    Math.abs(profile[family] - reference.profile[family]);
-  const noticeableFamilies = [...stronger, ...weaker].filter(
-    (family) =>
-      Math.max(profile[family], reference.profile[family]) >= 2 &&
-      (family !== shared[0] || getGap(family) >= 2),
-  );
-  const family =
-    askedFamily ??
-    noticeableFamilies.sort((left, right) => getGap(right) - getGap(left))[0];
-
-  const sharedNouns = shared
-    .filter((other) => other !== family)
-    .slice(0, 2)
-    .map((other) => FAMILY_WORDING[other].noun);
-  const likeness = joinWithAnd(sharedNouns);
-  const strength =
-    isHighStrength(substitute) && !isHighStrength(reference)
-      ? ", at a higher strength"
-      : "";
-  if (!family)
-    return `${name} has much the same balance, with its own ${notes}${strength}.`;
-
-  const difference =
-    `${getGap(family) < 2 ? "a little " : ""}${stronger.includes(family) ? "more" : "less"} ${FAMILY_WORDING[family].noun}`.replace(
-      /.*less/,
-      (less) => (profile[family] === 0 ? "none of the" : less),
-    );
-  if (!likeness)
-    return `${name} is more of a change, with ${difference}: think ${notes}${strength}.`;
-  if (position === 0)
-    return `${name} keeps the ${likeness} but has ${difference}: think ${notes}${strength}.`;
-  if (position === 1)
-    return `${name} shares the ${likeness}, with ${difference} and a taste of ${notes}${strength}.`;
-  return `With ${name} you still get the ${likeness}, but ${difference}${strength}.`;
-}
-
 export function replyToSubstitute({
   whisky,
   subject,
@@ -76,50 +44,54 @@ export function replyToSubstitute({
   questionText,
   isOnlyReply,
 }: ReplyContext): Reply {
-  const findSubstitutes = (constraints: readonly Constraint[]) =>
-    rankSubstitutes(
-      whisky,
-      (candidate) =>
-        others.every(
-          (other) => other.whisky?.brandName !== candidate.brandName,
-        ) && constraints.every(({ accepts }) => accepts(candidate, whisky)),
-    );
+  const reference = applyCues(whisky, subject.cues);
+  const excludedBrandNames = [subject, ...others].map(
+    (named) => named.whisky?.brandName,
+  );
+  let candidates = SUBSTITUTE_CANDIDATES.filter(
+    ({ brandName }) => !excludedBrandNames.includes(brandName),
+  );
 
   const metConstraints: Constraint[] = [];
   const unmetConstraints: Constraint[] = [];
   for (const constraint of readConstraints(questionText)) {
-    const canBeMet =
-      findSubstitutes([...metConstraints, constraint]).length >=
-      MIN_SUBSTITUTE_COUNT;
-    (canBeMet ? metConstraints : unmetConstraints).push(constraint);
+    const accepted = candidates.filter((candidate) =>
+      constraint.accepts(candidate, reference),
+    );
+    if (
+      new Set(accepted.map(({ brandName }) => brandName)).size >=
+      MIN_SUBSTITUTE_COUNT
+    ) {
+      candidates = accepted;
+      metConstraints.push(constraint);
+    } else {
+      unmetConstraints.push(constraint);
+    }
   }
 
-  const hasSpace =
-    isOnlyReply && !subject.isUnknownBottling && unmetConstraints.length === 0;
-  const substitutes = findSubstitutes(metConstraints).slice(
-    0,
-    hasSpace ? MAX_SUBSTITUTE_COUNT : MIN_SUBSTITUTE_COUNT,
-  );
-  const names = joinWithOr(substitutes.map(({ name }) => name));
-  let lead =
-    metConstraints.length > 0
-      ? `for something ${describeConstraints(metConstraints)}, try ${names}.`
-      : `in place of ${whisky.name}, try ${names}.`;
-  if (unmetConstraints.length > 0) {
-    const request = describeConstraints(unmetConstraints);
-    lead =
-      metConstraints.length > 0
-        ? `I don't know a good match that is also ${request}, but ${lead}`
-        : `You'll struggle to find anything much ${request}, but ${joinWithAnd(substitutes.map(({ name }) => name))} are in the same vein.`.replace(
-            /much (?!less|more|\w+er\b)/,
-            "",
-          );
-  }
-  const askedFamily = metConstraints.find(({ family }) => family)?.family;
+  const eligibleCandidates = new Set(candidates);
+  const substituteCount =
+    isOnlyReply && !subject.isUnknownBottling
+      ? MAX_SUBSTITUTE_COUNT
+      : MIN_SUBSTITUTE_COUNT;
+  const substitutes = rankSubstitutes(reference, (candidate) =>
+    eligibleCandidates.has(candidate),
+  ).slice(0, substituteCount);
+
+  let opening = /\b(next|love|loved|enjoy|enjoyed)\b/.test(questionText)
+    ? `if you like ${whisky.name}`
+    : `in place of ${whisky.name}`;
+  if (metConstraints.length > 0)
+    opening = `for something ${describeConstraints(metConstraints)}`;
+  if (unmetConstraints.length > 0)
+    opening = `I don't know a good match that is ${metConstraints.length > 0 ? "also" : "clearly"} ${describeConstraints(unmetConstraints)}, but ${opening}`;
+
   return [
-    lead.replace(/\.\.$/, "."),
-    ...substitutes.map((substitute, position) =>
-      describeSubstitute(whisky, substitute, position, askedFamily),
+    `${opening}, try ${joinWithOr(substitutes.map(({ name }) => name))}.`,
+    ...describeSubstitutes(
+      reference,
+      substitutes,
+      metConstraints.find(({ family }) => family)?.family,
     ),
   ];
 }

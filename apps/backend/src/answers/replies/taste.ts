@@ -1,4 +1,7 @@
-import { findTastingWords } from "@valinch/catalogue/flavour-mentions";
+import {
+  findFlavourWords,
+  findTastingWords,
+} from "@valinch/catalogue/flavour-mentions";
 import {
   describeStyle,
   getIntensity,
@@ -6,6 +9,7 @@ import {
   type Whisky,
 } from "../knowledge/whisky";
 import { lowerCaseFirst, splitSentences } from "../phrasing";
+import { isCloseInStyle, rankSubstitutes } from "../substitutes/ranking";
 import { formatVerdict, type Reply, type ReplyContext } from "./reply";
 
 export function getTastingText({
@@ -31,7 +35,11 @@ function describeNose(nose: string): string {
 }
 
 function describePalate(palate: string): Reply {
-  return splitSentences(`On the palate: ${lowerCaseFirst(palate)}`);
+  const startsWithFlavour =
+    findFlavourWords(palate.split(" ", 2).join(" ")).length > 0;
+  return splitSentences(
+    `On the palate${startsWithFlavour ? ":" : " it's"} ${lowerCaseFirst(palate)}`,
+  );
 }
 
 export function replyToTaste({
@@ -55,21 +63,30 @@ export function replyToTaste({
     getIntensity(whisky) === 0
       ? `It's ${whisky.profile.driedFruit >= 4 || whisky.profile.oak >= 4 ? "rich and rounded" : "easy-going"}, with ${["no smoke", "only a wisp of smoke"][whisky.profile.smoke] ?? "the smoke kept in the background"}.`
       : `Take it slowly at first, and give yourself a sip or two to get used to the ${describeChallenge(whisky)}.`;
-  return [summary, ...(cask ? [`It is matured in ${cask}.`] : []), impression];
+  const [classic] = rankSubstitutes(
+    whisky,
+    (other) =>
+      other.catalogueBottle !== undefined && isCloseInStyle(whisky, other),
+  );
+  return [
+    summary,
+    ...(cask ? [`It is matured in ${cask}.`] : []),
+    impression,
+    ...(classic
+      ? [`If you enjoy ${classic.name}, you'll be on familiar ground.`]
+      : []),
+  ];
 }
 
-function replyWithoutDetail(
-  { whisky, name }: ReplyContext,
-  stage: string,
-): Reply {
+function replyWithoutDetail({ whisky }: ReplyContext): Reply {
   return [
-    `I don't know the ${stage} in detail, but overall ${name} is known for ${whisky.notes}.`,
+    `${whisky.name} is known for ${whisky.notes}, though I don't know it well enough to separate the nose from the finish.`,
   ];
 }
 
 export function replyToNose(context: ReplyContext): Reply {
   const nose = context.whisky.catalogueBottle?.nose;
-  if (!nose) return replyWithoutDetail(context, "nose");
+  if (!nose) return replyWithoutDetail(context);
   return [
     `On the nose, ${context.name} gives ${lowerCaseFirst(nose)}`,
     "Let it sit for a few minutes and sniff gently, as more comes out with time.",
@@ -87,7 +104,7 @@ export function replyToFinish(context: ReplyContext): Reply {
   const finish = context.whisky.catalogueBottle?.finish;
   return finish
     ? [`The finish is ${lowerCaseFirst(finish)}`]
-    : replyWithoutDetail(context, "finish");
+    : replyWithoutDetail(context);
 }
 
 export function replyToSmoothness({

@@ -1,8 +1,14 @@
+import { filterByPattern, WHISKY_TYPES } from "../knowledge/advice-tables";
 import { describeStyle } from "../knowledge/whisky";
-import type { Identification } from "../names/identify-whisky";
+import { identifyWhisky, type Identification } from "../names/identify-whisky";
 import { joinWithOr } from "../phrasing";
 import type { ParsedQuestion } from "../questions/parse-question";
+import { readConstraints } from "../substitutes/constraints";
+import { rankSubstitutes } from "../substitutes/ranking";
 import type { Reply } from "./reply";
+
+// The baseline for "cheaper" or "sweeter" when a question names no whisky.
+const BASELINE_WHISKY_NAME = "Balvenie DoubleWood 12";
 
 export function describeCues({ cues }: Identification): Reply {
   return cues
@@ -32,13 +38,49 @@ function suggestNextStep({
     : "Check the spelling against the label, or ask me about the distillery that makes it.";
 }
 
-export function replyToUnknownWhisky(question: ParsedQuestion): Reply {
-  const { subject } = question;
-  if (subject.isPlaceholder)
+/** Recommends bottles when the question describes what it wants, as "a smoky one under £40" does. */
+function replyToGenericName({
+  subject,
+  requests,
+  questionText,
+}: ParsedQuestion): Reply {
+  const [whiskyType] = filterByPattern(WHISKY_TYPES, subject.genericName ?? "");
+  const asksForSubstitute = requests.some(
+    ({ topic }) => topic === "substitute",
+  );
+  if (whiskyType && !/recommend|suggest/.test(questionText))
+    return [
+      asksForSubstitute ? whiskyType.substitute : whiskyType.description,
+      "Name a particular bottle and I can be more exact.",
+    ];
+
+  const constraints = readConstraints(
+    `${subject.genericName}, ${questionText}`,
+  );
+  const reference = identifyWhisky(BASELINE_WHISKY_NAME).whisky;
+  const matches =
+    reference && constraints.length > 0
+      ? rankSubstitutes(reference, (candidate) =>
+          constraints.every(({ accepts }) => accepts(candidate, reference)),
+        ).slice(0, 2)
+      : [];
+  if (matches.length === 0)
     return [
       "I don't know which whisky you mean.",
       "Give me the name on a label, even one that you already like, and I can describe it or suggest others.",
     ];
+  return [
+    `I'd go for ${joinWithOr(matches.map(({ name }) => name))}.`,
+    ...matches.map(
+      (match) =>
+        `${match.name} is ${describeStyle(match)} with ${match.notes}.`,
+    ),
+  ];
+}
+
+export function replyToUnknownWhisky(question: ParsedQuestion): Reply {
+  const { subject } = question;
+  if (subject.genericName !== undefined) return replyToGenericName(question);
   const age = subject.ageInName
     ? [`The ${subject.ageInName} in the name is probably its age in years.`]
     : [];

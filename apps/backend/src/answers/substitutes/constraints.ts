@@ -1,7 +1,4 @@
-import {
-  PROMINENT_FLAVOUR_SCORE,
-  type FlavourFamily,
-} from "@valinch/catalogue/flavour-families";
+import { PROMINENT_FLAVOUR_SCORE } from "@valinch/catalogue/flavour-families";
 import { findWordMentions } from "@valinch/catalogue/flavour-mentions";
 import {
   CATEGORIES,
@@ -9,104 +6,21 @@ import {
   FAMILY_WORDING,
   filterByPattern,
   isInCategory,
-} from "../knowledge/advice";
-import {
-  estimateAbv,
-  getCharacter,
-  getIntensity,
-  type Whisky,
-} from "../knowledge/whisky";
+} from "../knowledge/advice-tables";
+import { getCharacter, type Whisky } from "../knowledge/whisky";
 import { COOKING_PATTERN } from "../questions/topics";
-import { matchWords } from "../word-pattern";
+import { FIXED_CONSTRAINTS, type Constraint } from "./fixed-constraints";
 
-export interface Constraint {
-  /** Follows "something": an adjective ("cheaper") or, with `isQualifier`, a phrase ("from Japan"). */
-  label: string;
-  isQualifier?: boolean;
-  family?: FlavourFamily;
-  accepts: (candidate: Whisky, reference: Whisky) => boolean;
-}
-
-const TYPICAL_ABV = 43;
 /** The usual upper price of tiers 1 to 4, in pounds. */
 const PRICE_TIER_CEILINGS = [28, 45, 75, 160];
 const BUDGET_PATTERN =
   /\b(?:under|below|less than|up to|max|budget(?: is| of)?|around|about) (\d{2,3})\b(?! (percent|years?|abv|proof))/;
 const EXCLUSION_PREFIX =
   /\b(not|isnt|arent|non|no|without|outside|except|other than|but not|instead of|hates?|dislike|(dont|doesnt) (like|want)|cant stand|minus|zero)( (a|an|the|of|from|any|all|that))* $/;
+const REDUCTION_SUFFIX =
+  /^ ((\w+ed )?(down|back)|(is|was) (a bit |just |way )?(too|much|over\w+))\b/;
 const REDUCTION_PREFIX =
-  /\b(less|lower|lighter on|too|not (as|so|quite so)|isnt (as|so)|(so|as) much|half|tone down|dial down)( (much|the|of|a))* $/;
-
-function getAbv(whisky: Whisky): number {
-  return estimateAbv(whisky) ?? TYPICAL_ABV;
-}
-
-function getRichness({ profile }: Whisky): number {
-  return profile.smoke + profile.driedFruit + profile.oak;
-}
-
-const FIXED_CONSTRAINTS: readonly (Constraint & { pattern: RegExp })[] = [
-  {
-    pattern: matchWords`cheap\w*|budget(?! (is |of )?\d)|afford\w*|inexpensive|(less|too|so|as) (expensive|pric[ei]y|dear|money|costly)|poor mans|(costs?|for|spend|pay) less(?! \w*(smok|peat))|(lower|half the|the) price|break the bank|better value|wallet|skint`,
-    label: "cheaper",
-    accepts: (candidate, reference) =>
-      candidate.priceTier < Math.min(reference.priceTier, 4),
-  },
-  {
-    pattern: matchWords`(step|level|move) up|upgrade|premium|fancier|posher|splurge|splash out|more expensive|higher end|special occasion`,
-    label: "a step up",
-    accepts: (candidate, reference) =>
-      candidate.priceTier > reference.priceTier,
-  },
-  {
-    pattern: matchWords`(easier|easy|hard|impossible) to (find|get|buy)|(cant|cannot|never|actually) (find|get|buy)|sold out|out of stock|availab\w+|supermarkets?|discontinued|more common`,
-    label: "easy to find",
-    accepts: ({ availability }) => availability === "wide",
-  },
-  {
-    pattern: matchWords`weaker|(less|not as|not so|too) (strong|alcohol|boozy|hot)|lower (abv|proof|strength|alcohol|in alcohol)`,
-    label: "lower in strength",
-    accepts: (candidate, reference) =>
-      candidate.abvs.length > 0 && getAbv(candidate) <= getAbv(reference) - 2,
-  },
-  {
-    pattern: matchWords`stronger|higher (abv|proof|strength)|cask strength|barrel proof|more (punch|kick)`,
-    label: "higher in strength",
-    accepts: (candidate, reference) =>
-      getAbv(candidate) >= getAbv(reference) + 4,
-  },
-  {
-    pattern: matchWords`smooth(er)?|gentler?|milder|softer|mellower|(less|too|not as) (harsh|intense|burn|rough)|easier (to drink|drinking)|beginner|approachable`,
-    label: "gentle",
-    accepts: (candidate, reference) =>
-      getIntensity(candidate) < Math.max(1, getIntensity(reference)),
-  },
-  {
-    pattern: matchWords`lighter(?! on)`,
-    label: "lighter",
-    accepts: (candidate, reference) =>
-      getRichness(candidate) < getRichness(reference),
-  },
-  {
-    pattern: matchWords`richer|fuller|heavier|bolder`,
-    label: "richer",
-    accepts: (candidate, reference) =>
-      getRichness(candidate) > getRichness(reference) + 1,
-  },
-  {
-    pattern: matchWords`drier|dryer`,
-    label: "drier",
-    family: "sweet",
-    accepts: (candidate, reference) =>
-      candidate.profile.sweet < reference.profile.sweet,
-  },
-  {
-    pattern: matchWords`older`,
-    label: "older",
-    accepts: (candidate, reference) =>
-      (candidate.ageYears ?? 0) > (reference.ageYears ?? 10),
-  },
-];
+  /\b(less|lower|lighter on|too|not (as|so|quite so)|isnt (as|so)|(so|as) much|half|(tone|dial|turn|ease)s? (down|back|off)|easier on|gentler|softer|milder|subtler)( (much|the|of|a))* $/;
 
 function readBudget(text: string): Constraint[] {
   const amount = Number(BUDGET_PATTERN.exec(text)?.[1]);
@@ -136,7 +50,10 @@ function readFlavours(text: string): Constraint[] {
       const { adjective, comparative, noun } = FAMILY_WORDING[family];
       const getScore = ({ profile }: Whisky) => profile[family];
 
-      if (REDUCTION_PREFIX.test(prefix)) {
+      if (
+        REDUCTION_PREFIX.test(prefix) ||
+        REDUCTION_SUFFIX.test(text.slice(end))
+      ) {
         // One point below the maximum still tastes much the same.
         return [
           {

@@ -1,18 +1,30 @@
 import { getProfileSimilarity } from "@valinch/catalogue/similarity";
-import { BOTTLED_WHISKIES } from "../knowledge/brands";
+import { BOTTLED_WHISKIES, BRANDS } from "../knowledge/brand-list";
 import { getCharacter, isHighStrength, type Whisky } from "../knowledge/whisky";
 
 // Adjustments to a similarity of 0 to 1, which favour a like-for-like bottle that is easy to buy.
 const SAME_CHARACTER_BONUS = 0.04;
-const SAME_STYLE_BONUS = 0.03;
+const SAME_STYLE_BONUS = 0.06;
 const SAME_COUNTRY_BONUS = 0.03;
 const WIDE_AVAILABILITY_BONUS = 0.02;
+const CATALOGUE_BONUS = 0.04;
+const BEST_KNOWN_BOTTLING_BONUS = 0.05;
 const HIGHER_PRICE_TIER_PENALTY = 0.04;
+const MUCH_LOWER_PRICE_PENALTY = 0.05;
 const HIGHER_STRENGTH_PENALTY = 0.04;
 
-const CANDIDATES = BOTTLED_WHISKIES.filter(
+const CLOSE_SIMILARITY = 0.82;
+
+export const SUBSTITUTE_CANDIDATES = BOTTLED_WHISKIES.filter(
   ({ availability }) => availability !== "scarce",
 );
+const BEST_KNOWN_BOTTLINGS = new Set(
+  BRANDS.map(({ bottlings }) => bottlings[0]?.whisky),
+);
+
+export function isCloseInStyle(left: Whisky, right: Whisky): boolean {
+  return getProfileSimilarity(left.profile, right.profile) >= CLOSE_SIMILARITY;
+}
 
 function scoreSubstitute(reference: Whisky, candidate: Whisky): number {
   return (
@@ -21,9 +33,13 @@ function scoreSubstitute(reference: Whisky, candidate: Whisky): number {
       Number(getCharacter(candidate) === getCharacter(reference)) +
     SAME_STYLE_BONUS * Number(candidate.style === reference.style) +
     SAME_COUNTRY_BONUS * Number(candidate.country === reference.country) +
+    CATALOGUE_BONUS * Number(candidate.catalogueBottle !== undefined) +
+    BEST_KNOWN_BOTTLING_BONUS * Number(BEST_KNOWN_BOTTLINGS.has(candidate)) +
     WIDE_AVAILABILITY_BONUS * Number(candidate.availability === "wide") -
     HIGHER_PRICE_TIER_PENALTY *
       Math.max(0, candidate.priceTier - reference.priceTier) -
+    MUCH_LOWER_PRICE_PENALTY *
+      Number(reference.priceTier - candidate.priceTier >= 3) -
     HIGHER_STRENGTH_PENALTY *
       Number(isHighStrength(candidate) && !isHighStrength(reference))
   );
@@ -34,7 +50,7 @@ export function rankSubstitutes(
   reference: Whisky,
   isEligible: (candidate: Whisky) => boolean,
 ): Whisky[] {
-  const ranking = CANDIDATES.filter(
+  const ranking = SUBSTITUTE_CANDIDATES.filter(
     (candidate) =>
       candidate.brandName !== reference.brandName && isEligible(candidate),
   )

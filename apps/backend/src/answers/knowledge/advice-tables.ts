@@ -9,6 +9,7 @@ import foods from "./advice/foods.json";
 import generalNotes from "./advice/general-notes.json";
 import glossary from "./advice/glossary.json";
 import nameCues from "./advice/name-cues.json";
+import whiskyTypes from "./advice/whisky-types.json";
 import { COUNTRIES, STYLES } from "./styles";
 import { CHARACTERS, type Whisky } from "./whisky";
 
@@ -54,12 +55,24 @@ export const GENERAL_NOTES = z.array(noteSchema).parse(generalNotes);
 export const GLOSSARY = z.array(noteSchema).parse(glossary);
 export const NAME_CUES = z.array(nameCueSchema).parse(nameCues);
 
+/** Replies for a name that is only a type of whisky, such as "bourbon". */
+export const WHISKY_TYPES = z
+  .array(
+    z.strictObject({
+      pattern: patternSchema,
+      description: textSchema,
+      substitute: textSchema,
+    }),
+  )
+  .parse(whiskyTypes);
+
 export const CHARACTER_ADVICE = z
   .record(
     z.enum(CHARACTERS),
     z.record(
       z.enum([
         "foods",
+        "pairingTip",
         "cocktails",
         "ice",
         "cooking",
