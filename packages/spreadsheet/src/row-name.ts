@@ -2,6 +2,7 @@ import { NAME_MAX_LENGTH } from "@valinch/collection/field-limits";
 import { normalizeText } from "@valinch/text/search-text";
 import type { RowReader } from "./row-reader";
 import { describeRow } from "./sheet-layout";
+import { isFilledCell, type Row } from "./table";
 
 const TOTAL_LABEL =
   /^((grand |sub ?)?totals?|sum|average|(gesamt|zwischen)?summe|(ins)?gesamt|durchschnitt)( \d+)*( bottles| flaschen)?$/;
@@ -27,6 +28,10 @@ function composeName(reader: RowReader): string {
   );
 }
 
+export function startsWithTotalLabel({ cells }: Row): boolean {
+  return TOTAL_LABEL.test(normalizeText(String(cells.find(isFilledCell))));
+}
+
 function isRepeatedHeader({ row, sheet }: RowReader): boolean {
   let repeatedCount = 0;
   for (const { index, heading } of sheet.columnsByField.values()) {
@@ -39,8 +44,9 @@ function findSkipCause(reader: RowReader, name: string): string | null {
   if (reader.sheet.isOwnExport && name !== "" && !isRepeatedHeader(reader))
     return null;
   const words = normalizeText(name);
+  if (TOTAL_LABEL.test(words) || startsWithTotalLabel(reader.row))
+    return "This row is a total, not a bottle";
   if (words === "") return "This row has no name";
-  if (TOTAL_LABEL.test(words)) return "This row is a total, not a bottle";
   return isRepeatedHeader(reader) ? "This row repeats the headings" : null;
 }
 

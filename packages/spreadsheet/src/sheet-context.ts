@@ -11,6 +11,7 @@ import { findHeadingCurrency, judgeDecimalMark } from "./price-cells";
 import type { AskQuestion, ColumnValues } from "./questions";
 import { judgeRatingScale } from "./rating-cells";
 import type { Column } from "./reading";
+import { startsWithTotalLabel } from "./row-name";
 import { toValueText } from "./row-reader";
 import type { SheetLayout } from "./sheet-layout";
 import { parseStatusCell } from "./status-cells";
@@ -59,11 +60,12 @@ export function createSheetContext(
     columns.map((column) => [column.field, column]),
   );
   const isOwnExport = knownExport?.source === "Valinch";
+  const judgedRows = dataRows.filter((row) => !startsWithTotalLabel(row));
 
   function getValues(field: Field, { skipNumbers = false } = {}): ColumnValues {
     const column = columnsByField.get(field);
     if (!column) return { id: "", heading: "", texts: [] };
-    const texts = dataRows
+    const texts = judgedRows
       .map(({ cells }) => cells[column.index] ?? "")
       .filter((cell) => (typeof cell === "number" ? !skipNumbers : cell !== ""))
       .map(toValueText);

@@ -213,3 +213,12 @@ describe("ratings", () => {
     expect(tastings[0].draft.rating).toBe(45);
   });
 });
+
+test("a totals row does not affect the rating scale", async () => {
+  expect(
+    await readSheet("Name,Date,Stars\nOban,2026-01-02,4\nTotal,,13.5"),
+  ).toMatchObject({
+    tastings: [{ draft: { rating: 80 } }],
+    questions: [],
+  });
+});
