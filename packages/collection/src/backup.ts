@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import type { CollectionRecords } from "./collection-state";
+import type { CollectionRecords, CollectionState } from "./collection-state";
 import { timestampSchema } from "./field-schemas";
 import { failIfPending, guideAskSchema } from "./guide-ask";
 import { parseJson } from "./json";
@@ -80,22 +80,35 @@ export function parseBackup(text: string): Result<Backup, BackupError> {
   return ok(body.data);
 }
 
-/** A restore into an empty shelf is the one exception to the free limits. */
+export function previewRestore(
+  state: CollectionState,
+  backup: Backup,
+  now: Date,
+) {
+  const { records, summary } = mergeRecords(state, {
+    ...backup,
+    asks: backup.asks.map(failIfPending),
+  });
+  const addedCounts = {
+    entries: summary.entries.addedCount,
+    tastings: summary.tastings.addedCount,
+  };
+  // A restore into an empty shelf is the one exception to the free limits.
+  const exceededLimit =
+    state.entries.length === 0
+      ? null
+      : findExceededLimit(state, addedCounts, now);
+  return { records, summary, exceededLimit };
+}
+
 export function restoreBackup(backup: Backup): Operation<MergeSummary> {
   return (state, { now }) => {
-    const { records, summary } = mergeRecords(state, {
-      ...backup,
-      asks: backup.asks.map(failIfPending),
-    });
-    const addedCounts = {
-      entries: summary.entries.addedCount,
-      tastings: summary.tastings.addedCount,
-    };
-    const limit =
-      state.entries.length === 0
-        ? null
-        : findExceededLimit(state, addedCounts, now);
-    if (limit) return err({ code: "limit", limit });
+    const { records, summary, exceededLimit } = previewRestore(
+      state,
+      backup,
+      now,
+    );
+    if (exceededLimit) return err({ code: "limit", limit: exceededLimit });
     return ok({ state: { ...state, ...records }, value: summary });
   };
 }

@@ -1,4 +1,5 @@
 import { compareStrings } from "@valinch/text/search-text";
+import { groupByKey } from "./group-by";
 import { memoizeByIdentity } from "./memoize";
 import type { ShelfEntry } from "./shelf-entry";
 import type { Tasting } from "./tasting";
@@ -14,15 +15,8 @@ export const indexEntriesById = memoizeByIdentity(
 );
 
 export const groupTastingsByEntry = memoizeByIdentity(
-  (tastings: readonly Tasting[]): ReadonlyMap<string, readonly Tasting[]> => {
-    const groups = new Map<string, Tasting[]>();
-    for (const tasting of tastings) {
-      const group = groups.get(tasting.shelfEntryId);
-      if (group) group.push(tasting);
-      else groups.set(tasting.shelfEntryId, [tasting]);
-    }
-    return groups;
-  },
+  (tastings: readonly Tasting[]): ReadonlyMap<string, readonly Tasting[]> =>
+    groupByKey(tastings, (tasting) => tasting.shelfEntryId),
 );
 
 function compareNewestFirst(left: Tasting, right: Tasting): number {

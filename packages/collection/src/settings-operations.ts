@@ -1,5 +1,6 @@
 import { INITIAL_STATE } from "./collection-state";
 import { getChangedFields } from "./changed-fields";
+import { isProActive } from "./limits";
 import { getMonthKey, toLocalDate } from "./local-date";
 import type { Operation } from "./operation";
 import { ok } from "./result";
@@ -57,6 +58,26 @@ export function setEntitlement(entitlement: Entitlement | null): Operation {
       proProductId: entitlement.productId,
     })(state, context);
   };
+}
+
+/** Ignores a store response that was requested before the latest purchase or renewal. */
+export function setEntitlementIfUnchanged(
+  entitlement: Entitlement | null,
+  settingsAtRequest: Settings,
+): Operation {
+  return (state, context) =>
+    state.settings.proExpiresAt === settingsAtRequest.proExpiresAt
+      ? setEntitlement(entitlement)(state, context)
+      : ok({ state, value: undefined });
+}
+
+/** Clears `isPro` once `proExpiresAt` has passed. */
+export function expirePro(): Operation {
+  return (state, context) =>
+    updateSettings({ isPro: isProActive(state.settings, context.now) })(
+      state,
+      context,
+    );
 }
 
 /** Resets everything except the Pro entitlement. */

@@ -6,6 +6,7 @@ import {
   tokenizeText,
 } from "@valinch/text/search-text";
 import { getEffectiveFillLevel, type EntryStatus } from "./entry-status";
+import { groupByKey } from "./group-by";
 import { memoizeByIdentity } from "./memoize";
 import { getLastRating } from "./record-index";
 import type { ShelfEntry } from "./shelf-entry";
@@ -81,13 +82,10 @@ function sortByNumber(
 
 /** Amounts in different currencies are not comparable, so each currency is one run, the most used first. */
 function groupByCurrency(entries: readonly ShelfEntry[]): ShelfEntry[] {
-  const groups = new Map<string, ShelfEntry[]>();
-  for (const entry of entries) {
-    if (entry.pricePaid === null) continue;
-    const group = groups.get(entry.currency);
-    if (group) group.push(entry);
-    else groups.set(entry.currency, [entry]);
-  }
+  const groups = groupByKey(
+    entries.filter((entry) => entry.pricePaid !== null),
+    (entry) => entry.currency,
+  );
   const pricedEntries = [...groups.values()]
     .sort((left, right) => right.length - left.length)
     .flat();

@@ -4,13 +4,14 @@ import {
   describeSimilarity,
   getProfileSimilarity,
 } from "@valinch/catalogue/similarity";
+import { findEntryBottle } from "@valinch/collection/catalogue-links";
 import {
   getEntryTastings,
   groupTastingsByEntry,
 } from "@valinch/collection/record-index";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
-import { findEntryBottle, getBestKnownProfile } from "./entry-profile";
+import { getBestKnownProfile } from "./entry-profile";
 import { listLikenesses, MIN_SIMILARITY } from "./likeness";
 import { memoizeByRecords } from "./memoize-records";
 import { isOnShelf } from "./shelf-regions";

@@ -1,13 +1,10 @@
-import type { CatalogueBottle } from "@valinch/catalogue/bottle-schema";
-import { findCatalogueBottle } from "@valinch/catalogue/bottles";
 import {
   createProfile,
   FLAVOUR_FAMILIES,
   MAX_FLAVOUR_SCORE,
   type FlavourProfile,
 } from "@valinch/catalogue/flavour-families";
-import { matchCatalogueBottle } from "@valinch/catalogue/search";
-import { memoizeByIdentity } from "@valinch/collection/memoize";
+import { findEntryBottle } from "@valinch/collection/catalogue-links";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
 import { getMentionCount, readTastingFlavours } from "./tasting-flavours";
@@ -19,14 +16,6 @@ export interface KnownProfile {
 
 // A few words say less about a bottle than the catalogue does.
 const MIN_MENTIONS_TO_OVERRIDE_CATALOGUE = 8;
-
-/** Returns the catalogue bottle that `entry` is linked to or surely is. Cached per record. */
-export const findEntryBottle = memoizeByIdentity(
-  (entry: ShelfEntry): CatalogueBottle | null =>
-    findCatalogueBottle(entry.catalogueId) ??
-    matchCatalogueBottle(entry) ??
-    null,
-);
 
 /** Returns the counts in FLAVOUR_FAMILIES order. */
 function countMentions(entryTastings: readonly Tasting[]): number[] {

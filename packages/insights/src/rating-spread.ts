@@ -2,7 +2,7 @@ import { MAX_RATING } from "@valinch/collection/field-limits";
 import { sortTastingsNewestFirst } from "@valinch/collection/record-index";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
-import { groupByKey } from "./group-by";
+import { groupByKey } from "@valinch/collection/group-by";
 import {
   compareByRating,
   listRatedEntries,

@@ -2,11 +2,12 @@ import type { CatalogueBottle } from "@valinch/catalogue/bottle-schema";
 import { getCatalogue } from "@valinch/catalogue/bottles";
 import { formatLeadingFamilies } from "@valinch/catalogue/flavour-families";
 import { getProfileSimilarity } from "@valinch/catalogue/similarity";
+import { findEntryBottle } from "@valinch/collection/catalogue-links";
 import { MAX_RATING } from "@valinch/collection/field-limits";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
 import { capitalizeText } from "./capitalize";
-import { findEntryBottle, getEntryShortName } from "./entry-profile";
+import { getEntryShortName } from "./entry-profile";
 import { listLikenesses } from "./likeness";
 import {
   getAffinityScore,

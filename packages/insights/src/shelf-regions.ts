@@ -1,6 +1,6 @@
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import { compareStrings } from "@valinch/text/search-text";
-import { groupByKey } from "./group-by";
+import { groupByKey } from "@valinch/collection/group-by";
 
 export interface RegionShare {
   /** Null for entries without a region. */

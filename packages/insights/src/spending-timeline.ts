@@ -7,7 +7,7 @@ import {
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import { subMonths } from "date-fns/subMonths";
 import { subYears } from "date-fns/subYears";
-import { groupByKey } from "./group-by";
+import { groupByKey } from "@valinch/collection/group-by";
 import { sumPrices, type SpendingTotal } from "./spending-total";
 
 export type PeriodUnit = "month" | "year";

@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from "@valinch/collection/memoize";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
-import { groupByKey } from "./group-by";
+import { groupByKey } from "@valinch/collection/group-by";
 import { isOnShelf } from "./shelf-regions";
 import {
   buildSpendingTimeline,

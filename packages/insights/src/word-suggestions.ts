@@ -1,11 +1,11 @@
 import { getCatalogue } from "@valinch/catalogue/bottles";
 import { findTastingWords } from "@valinch/catalogue/flavour-mentions";
 import type { TastingWord } from "@valinch/catalogue/flavour-words";
+import { findEntryBottle } from "@valinch/collection/catalogue-links";
 import { getEntryTastings } from "@valinch/collection/record-index";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
-import { findEntryBottle } from "./entry-profile";
-import { groupByKey } from "./group-by";
+import { groupByKey } from "@valinch/collection/group-by";
 
 export const FLAVOUR_FIELDS = ["nose", "palate", "finish"] as const;
 

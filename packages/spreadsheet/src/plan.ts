@@ -63,7 +63,7 @@ export function planImport(
   });
 }
 
-function listAttachedTastings(
+export function listAttachedTastings(
   plan: ImportPlan,
   selectedKeys: ReadonlySet<string>,
 ): ReadTasting[] {

@@ -1,8 +1,32 @@
+import { countByStatus } from "@valinch/collection/shelf-query";
 import { buildEntry, buildTasting } from "@valinch/collection/test-builders";
 import { describe, expect, it } from "vitest";
-import { getInsights } from "../overview";
-import { listTastingsInRange } from "../rating-spread";
+import { getPalate } from "../palate";
+import { listTopRated } from "../rated-entries";
+import {
+  listRatingBands,
+  listRatingsByRegion,
+  listTastingsInRange,
+} from "../rating-spread";
+import { listRecentActivity } from "../recent-activity";
+import { listRecommendations } from "../recommendations";
+import { listShelfByRegion } from "../shelf-regions";
+import { listSpending } from "../spending";
 import { listTastingsMentioning } from "../tasting-flavours";
+
+function getInsights(entries, tastings) {
+  return {
+    statusCounts: countByStatus(entries),
+    spending: listSpending(entries),
+    shelfByRegion: listShelfByRegion(entries),
+    ratingsByRegion: listRatingsByRegion(entries, tastings),
+    ratingBands: listRatingBands(tastings),
+    topRated: listTopRated(entries, tastings, 5),
+    recentActivity: listRecentActivity(entries, tastings, 6),
+    palate: getPalate(tastings),
+    recommendations: listRecommendations(entries, tastings, 3),
+  };
+}
 
 const entries = [
   {
@@ -49,7 +73,7 @@ function getRatings(records) {
   return records.map(({ rating }) => rating);
 }
 
-describe("getInsights", () => {
+describe("the figures of a collection in two currencies", () => {
   it("counts bottles by status", () => {
     expect(insights.statusCounts).toEqual({
       all: 6,
