@@ -1,0 +1,29 @@
+import type { ShelfEntry } from "@valinch/collection/shelf-entry";
+import { getLocales } from "expo-localization";
+
+// Constructing an Intl.NumberFormat is a native call on Hermes.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+/** Omits the decimals of a whole amount: "£42" and "£42.50". */
+export function formatMoney(amount: number, currency: string): string {
+  const fractionDigits = Number.isInteger(amount) ? 0 : 2;
+  const cacheKey = `${currency}/${fractionDigits}`;
+  let formatter = formatters.get(cacheKey);
+  if (!formatter) {
+    formatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
+      style: "currency",
+      currency,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+    formatters.set(cacheKey, formatter);
+  }
+  return formatter.format(amount);
+}
+
+export function formatPricePaid({
+  pricePaid,
+  currency,
+}: Pick<ShelfEntry, "pricePaid" | "currency">): string | null {
+  return pricePaid === null ? null : formatMoney(pricePaid, currency);
+}
