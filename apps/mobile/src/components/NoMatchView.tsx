@@ -1,0 +1,23 @@
+import { ActionButton } from "./ActionButton";
+import { MessageView } from "./MessageView";
+
+export function NoMatchView({
+  subject,
+  onReset,
+}: {
+  subject: "bottles" | "tastings";
+  onReset: () => void;
+}) {
+  return (
+    <MessageView
+      title={`No ${subject} match`}
+      message="Try other words or another filter."
+    >
+      <ActionButton
+        variant="tonal"
+        label={`Show all ${subject}`}
+        onPress={onReset}
+      />
+    </MessageView>
+  );
+}

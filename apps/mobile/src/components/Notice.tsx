@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, useColors } from "@/hooks/use-colors";
+import { CircleAlertIcon, InfoIcon, type IconComponent } from "@/lib/icons";
+import { RADIUS, SPACE } from "@/lib/theme/tokens";
+import { AppText } from "./AppText";
+import { Glyph } from "./Glyph";
+
+interface NoticeProps {
+  text: string;
+  icon?: IconComponent;
+  isError?: boolean;
+  action?: ReactNode;
+}
+
+export function Notice({ text, icon, isError, action }: NoticeProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const color = isError ? colors.onErrorContainer : colors.onSurfaceVariant;
+  return (
+    <View
+      role={isError ? "alert" : undefined}
+      aria-live="polite"
+      style={[styles.notice, isError && styles.error]}
+    >
+      <Glyph
+        icon={icon ?? (isError ? CircleAlertIcon : InfoIcon)}
+        color={color}
+      />
+      <AppText variant="secondary" style={[styles.text, { color }]}>
+        {text}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceVariant,
+  },
+  error: { backgroundColor: colors.errorContainer },
+  text: { flex: 1, paddingVertical: SPACE.md },
+}));

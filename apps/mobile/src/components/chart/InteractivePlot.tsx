@@ -1,0 +1,130 @@
+import { lazy, Suspense } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "@/hooks/use-colors";
+import { useLayoutWidth } from "@/hooks/use-layout-width";
+import type { ChartLayout } from "@/lib/chart-layout";
+import { clamp } from "@/lib/clamp";
+import { AppText } from "../AppText";
+import { ScrubArea } from "../ScrubArea";
+import { PLOT_HEIGHT, PLOT_TOP_INSET, toPlotX } from "./plot-metrics";
+import {
+  AXIS_LABEL_WIDTH,
+  AXIS_MAX_FONT_SCALE,
+  RatingGrid,
+} from "./RatingGrid";
+
+interface InteractivePlotProps {
+  layout: ChartLayout;
+  /** The text alternative for the whole chart. */
+  label: string;
+  selectedIndex: number | null;
+  selectedText: string;
+  onSelect: (index: number) => void;
+}
+
+const TICK_LABEL_WIDTH = 80;
+const PLOT_BOTTOM_INSET = 6;
+
+export const loadRatingPlot = () => import("./RatingPlot");
+
+const RatingPlot = lazy(loadRatingPlot);
+
+function getTickAlignment(position: number) {
+  if (position === 0) return "left";
+  return position === 1 ? "right" : "center";
+}
+
+export function InteractivePlot({
+  layout,
+  label,
+  selectedIndex,
+  selectedText,
+  onSelect,
+}: InteractivePlotProps) {
+  const styles = useStyles();
+  const [width, handleLayout] = useLayoutWidth();
+  const lastIndex = layout.points.length - 1;
+  const selectedPoint =
+    selectedIndex === null ? undefined : layout.points[selectedIndex];
+
+  function selectNearestPoint(x: number): void {
+    const distances = layout.points.map(({ position }) =>
+      Math.abs(toPlotX(position, width) - x),
+    );
+    onSelect(distances.indexOf(Math.min(...distances)));
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden style={styles.axes}>
+        <RatingGrid ticks={layout.ratingAxis.ticks} />
+        {layout.timeTicks.map(({ label: tickLabel, position }) => (
+          <AppText
+            key={position}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+            style={[
+              styles.tick,
+              {
+                left: AXIS_LABEL_WIDTH + position * (width - TICK_LABEL_WIDTH),
+                textAlign: getTickAlignment(position),
+              },
+            ]}
+          >
+            {width > 0 && tickLabel}
+          </AppText>
+        ))}
+      </View>
+      <ScrubArea
+        label={label}
+        value={selectedIndex ?? lastIndex}
+        maxValue={lastIndex}
+        valueText={selectedText}
+        onScrub={selectNearestPoint}
+        onScrubEnd={selectNearestPoint}
+        onStep={(stepCount) =>
+          onSelect(
+            selectedIndex === null
+              ? lastIndex
+              : clamp(selectedIndex + stepCount, 0, lastIndex),
+          )
+        }
+        onLayout={handleLayout}
+        style={styles.plot}
+      >
+        {selectedPoint && (
+          <View
+            style={[
+              styles.cursor,
+              { left: toPlotX(selectedPoint.position, width) - 1 },
+            ]}
+          />
+        )}
+        <View aria-hidden style={styles.drawing}>
+          <Suspense>
+            {width > 0 && <RatingPlot layout={layout} width={width} />}
+          </Suspense>
+        </View>
+      </ScrubArea>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { paddingBottom: 18 },
+  axes: { position: "absolute", inset: 0 },
+  tick: { position: "absolute", bottom: 0, width: TICK_LABEL_WIDTH },
+  plot: {
+    height: PLOT_TOP_INSET + PLOT_HEIGHT + PLOT_BOTTOM_INSET,
+    marginLeft: AXIS_LABEL_WIDTH,
+  },
+  drawing: { flex: 1, overflow: "hidden", pointerEvents: "none" },
+  cursor: {
+    position: "absolute",
+    top: PLOT_TOP_INSET,
+    width: 2,
+    height: PLOT_HEIGHT,
+    backgroundColor: colors.whisky.top,
+  },
+}));

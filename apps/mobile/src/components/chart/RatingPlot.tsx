@@ -1,0 +1,48 @@
+import { LineChart } from "react-native-gifted-charts";
+import { useColors } from "@/hooks/use-colors";
+import type { ChartLayout } from "@/lib/chart-layout";
+import { PLOT_HEIGHT, toPlotX } from "./plot-metrics";
+
+const MAX_POINTS_WITH_LARGE_MARKERS = 20;
+
+export default function RatingPlot({
+  layout: { points, ratingAxis },
+  width,
+}: {
+  layout: ChartLayout;
+  width: number;
+}) {
+  const colors = useColors();
+  const data = points.map(({ averageRating, position }, index) => ({
+    value: averageRating - ratingAxis.minimum,
+    // The library has no time scale: `spacing` is the distance to the next point.
+    spacing:
+      toPlotX(points[index + 1]?.position ?? position, width) -
+      toPlotX(position, width),
+  }));
+
+  return (
+    <LineChart
+      data={data}
+      width={width}
+      height={PLOT_HEIGHT}
+      initialSpacing={toPlotX(points[0]?.position ?? 0, width)}
+      endSpacing={width - toPlotX(points.at(-1)?.position ?? 1, width)}
+      maxValue={ratingAxis.maximum - ratingAxis.minimum}
+      disableScroll
+      hideAxesAndRules
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      areaChart
+      color={colors.primary}
+      thickness={2}
+      startFillColor={colors.whisky.top}
+      endFillColor={colors.whisky.top}
+      startOpacity={0.3}
+      endOpacity={0.06}
+      dataPointsColor={colors.primary}
+      dataPointsRadius={points.length > MAX_POINTS_WITH_LARGE_MARKERS ? 2 : 3.5}
+    />
+  );
+}

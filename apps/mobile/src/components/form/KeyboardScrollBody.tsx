@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { SPACE } from "@/lib/theme/tokens";
+
+/** Room below the focused field for its chips or error. */
+const FIELD_CLEARANCE = 72;
+
+/** `footerHeight` is the height of a footer that rises with the keyboard. */
+export function KeyboardScrollBody({
+  footerHeight = 0,
+  children,
+}: {
+  footerHeight?: number;
+  children: ReactNode;
+}) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.xl,
+  },
+});

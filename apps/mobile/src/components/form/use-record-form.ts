@@ -1,0 +1,89 @@
+import {
+  createFormHook,
+  revalidateLogic,
+  useStore,
+} from "@tanstack/react-form";
+import { getChangedFields } from "@valinch/collection/changed-fields";
+import type { ValidationResult } from "@valinch/collection/validation";
+import { useRef, useState } from "react";
+import type { TextInput } from "react-native";
+import { useExitGuard, type ExitGuard } from "@/hooks/use-exit-guard";
+import { showError } from "@/lib/feedback";
+import { BoundDate, BoundText } from "./BoundFields";
+import { fieldContext, formContext } from "./form-contexts";
+
+export interface FormControls {
+  inputs: Map<string, TextInput | null>;
+  exitGuard: ExitGuard;
+  submit: () => Promise<void>;
+}
+
+/** Resolves with whether the record was saved. */
+export type SaveRecord<Draft> = (
+  draft: Draft,
+  exitScreen: ExitGuard["exitScreen"],
+) => Promise<boolean>;
+
+interface RecordFormOptions<Values, Draft> {
+  initialValues: Values;
+  parse: (values: Values) => ValidationResult<Draft>;
+  save: SaveRecord<Draft>;
+}
+
+const { useAppForm } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: { Text: BoundText, Date: BoundDate },
+  formComponents: {},
+});
+
+/** Validates on Save and on every change after that, saves at most once, and guards unsaved text. */
+export function useRecordForm<Values extends object, Draft>({
+  initialValues,
+  parse,
+  save,
+}: RecordFormOptions<Values, Draft>) {
+  const [defaultValues] = useState(initialValues);
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const isSubmitLockedRef = useRef(false);
+
+  const form = useAppForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic: ({ value }) => {
+        const parsed = parse(value);
+        return parsed.ok ? undefined : { fields: parsed.error };
+      },
+    },
+  });
+  const hasChanges = useStore(
+    form.store,
+    ({ values }) =>
+      Object.keys(getChangedFields(defaultValues, values)).length > 0,
+  );
+  const exitGuard = useExitGuard(hasChanges);
+
+  async function validateAndSave(): Promise<boolean> {
+    await form.handleSubmit();
+    const parsed = parse(form.state.values);
+    if (parsed.ok) return save(parsed.value, exitGuard.exitScreen);
+
+    const invalidInput = [...inputs].find(
+      ([name]) => name in parsed.error,
+    )?.[1];
+    if (invalidInput) invalidInput.focus();
+    else showError(Object.values(parsed.error).join(". "));
+    return false;
+  }
+
+  async function submit(): Promise<void> {
+    if (isSubmitLockedRef.current) return;
+    isSubmitLockedRef.current = true;
+    // Stays locked after a save, because the form can be pressed until its closing animation ends.
+    isSubmitLockedRef.current = await validateAndSave();
+  }
+
+  const controls: FormControls = { inputs, exitGuard, submit };
+  return { form, controls };
+}

@@ -1,0 +1,98 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { View } from "react-native";
+import { createThemedStyles, useColors } from "@/hooks/use-colors";
+import {
+  BookOpenIcon,
+  BottleWineIcon,
+  ChartColumnIcon,
+  NotebookPenIcon,
+  SettingsIcon,
+} from "@/lib/icons";
+import { CONTENT_COLUMN, RADIUS, SPACE } from "@/lib/theme/tokens";
+import { AppText } from "../AppText";
+import { Glyph } from "../Glyph";
+import { Touchable } from "../Touchable";
+
+// A deep link to a shared route opens in the group that sorts first, so the shelf's group is "(collection)".
+export const TABS = [
+  { routeName: "(collection)", label: "Shelf", icon: BottleWineIcon },
+  { routeName: "(diary)", label: "Diary", icon: NotebookPenIcon },
+  { routeName: "(guide)", label: "Guide", icon: BookOpenIcon },
+  { routeName: "(insights)", label: "Insights", icon: ChartColumnIcon },
+  { routeName: "(settings)", label: "Settings", icon: SettingsIcon },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const colors = useColors();
+
+  function selectTab(routeName: string, isSelected: boolean): void {
+    // The selected tab's stack pops to its first screen on this event, and its list scrolls to the top.
+    navigation.emit({
+      type: "tabPress",
+      target: state.routes.find(({ name }) => name === routeName)?.key,
+      canPreventDefault: true,
+    });
+    if (!isSelected) navigation.navigate(routeName);
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(routeName, isSelected)}
+              style={styles.tab}
+            >
+              <View
+                style={[
+                  styles.indicator,
+                  isSelected && styles.selectedIndicator,
+                ]}
+              >
+                <Glyph
+                  icon={icon}
+                  color={isSelected ? colors.primary : undefined}
+                />
+              </View>
+              <AppText
+                variant={isSelected ? "label" : "caption"}
+                tone={isSelected ? "accent" : "muted"}
+                maxFontSizeMultiplier={1.25}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  tabs: { ...CONTENT_COLUMN, flexDirection: "row" },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: SPACE.sm },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,105 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from "react-native-toast-message";
+import { createThemedStyles, useColors } from "@/hooks/use-colors";
+import type { ToastAction } from "@/lib/feedback";
+import { CheckIcon, CircleAlertIcon } from "@/lib/icons";
+import {
+  CONTENT_COLUMN,
+  RADIUS,
+  SPACE,
+  TOUCH_TARGET,
+} from "@/lib/theme/tokens";
+import { AppText } from "../AppText";
+import { Glyph } from "../Glyph";
+import { Touchable } from "../Touchable";
+
+/** Clears the tab bar and the floating button, or a form's Save button. */
+const BOTTOM_CLEARANCE = 148;
+
+function ToastCard({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View role="status" style={styles.region}>
+      {isVisible && (
+        <View style={styles.card}>
+          <Glyph
+            icon={type === "error" ? CircleAlertIcon : CheckIcon}
+            color={colors.inversePrimary}
+          />
+          <AppText variant="bodyMedium" style={styles.message}>
+            {text1}
+          </AppText>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            >
+              <AppText variant="bodyStrong" style={styles.actionLabel}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => <ToastCard {...params} />,
+  error: (params) => <ToastCard {...params} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={BOTTOM_CLEARANCE + insets.bottom}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  region: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: "box-none",
+  },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 4px 12px ${colors.cardShadow}`,
+  },
+  message: {
+    flex: 1,
+    paddingVertical: SPACE.lg,
+    color: colors.inverseOnSurface,
+  },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  actionLabel: { color: colors.inversePrimary },
+}));
