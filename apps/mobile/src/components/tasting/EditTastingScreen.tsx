@@ -1,0 +1,49 @@
+import { getChangedFields } from "@valinch/collection/changed-fields";
+import type { ShelfEntry } from "@valinch/collection/shelf-entry";
+import type { Tasting, TastingDraft } from "@valinch/collection/tasting";
+import {
+  deleteTasting,
+  updateTasting,
+} from "@valinch/collection/tasting-operations";
+import { useOperation } from "@/hooks/use-operation";
+import { showSuccess } from "@/lib/feedback";
+import { formatDate } from "@/lib/format-date";
+import { DeleteAction } from "../form/DeleteAction";
+import { FormScreen } from "../form/FormScreen";
+import { TastingFields } from "./TastingFields";
+import { useTastingForm } from "./use-tasting-form";
+
+export function EditTastingScreen({
+  entry,
+  tasting,
+}: {
+  entry: ShelfEntry;
+  tasting: Tasting;
+}) {
+  const runOperation = useOperation();
+  const { form, controls } = useTastingForm(
+    tasting,
+    async (draft, exitScreen) => {
+      const result = await runOperation(
+        updateTasting(
+          tasting.id,
+          getChangedFields<TastingDraft>(tasting, draft),
+        ),
+      );
+      if (result.ok) exitScreen(() => showSuccess("Tasting saved"));
+      return result.ok;
+    },
+  );
+
+  return (
+    <FormScreen title="Edit tasting" controls={controls}>
+      <TastingFields form={form} entry={entry} lastRating={null} />
+      <DeleteAction
+        subject="Tasting"
+        consequence={`Your notes and rating from ${formatDate(tasting.tastedOn)} will be removed.`}
+        operation={deleteTasting(tasting.id)}
+        exitGuard={controls.exitGuard}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { toLocalDate } from "@valinch/collection/local-date";
+import type { TastingDraft } from "@valinch/collection/tasting";
+import {
+  createBlankTastingValues,
+  parseTastingForm,
+  toTastingFormValues,
+} from "@valinch/collection/tasting-form";
+import { useToday } from "@/hooks/use-clock";
+import { useRecordForm, type SaveRecord } from "../form/use-record-form";
+
+export type TastingFormApi = ReturnType<typeof useTastingForm>["form"];
+
+/** `storedTasting` is null for a new tasting. */
+export function useTastingForm(
+  storedTasting: TastingDraft | null,
+  save: SaveRecord<TastingDraft>,
+) {
+  const today = useToday();
+  return useRecordForm({
+    initialValues: storedTasting
+      ? toTastingFormValues(storedTasting)
+      : createBlankTastingValues(today),
+    parse: (values) =>
+      parseTastingForm(
+        values,
+        toLocalDate(new Date()),
+        storedTasting?.tastedOn,
+      ),
+    save,
+  });
+}
