@@ -1,0 +1,18 @@
+import releaseConfig from "../app.json";
+
+const { name, slug, scheme, version, userInterfaceStyle, web, experiments } =
+  releaseConfig.expo;
+
+// The dev entry runs only in a browser and in Expo Go, so it needs no native build settings.
+export default {
+  expo: {
+    name,
+    slug,
+    scheme,
+    version,
+    userInterfaceStyle,
+    web,
+    experiments,
+    platforms: ["ios", "android", "web"],
+  },
+};

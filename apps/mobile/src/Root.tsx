@@ -1,0 +1,13 @@
+import { ExpoRoot } from "expo-router";
+import { AppProviders } from "@/components/shell/AppProviders";
+import type { Services } from "@/lib/services";
+
+const routes = require.context("./app");
+
+export function Root({ services }: { services: Services }) {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,1 @@
+export { PickBottleScreen as default } from "@/components/tasting/PickBottleScreen";
