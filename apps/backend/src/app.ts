@@ -5,14 +5,17 @@ import {
   type AskInput,
 } from "@valinch/guide-api/schemas";
 import { Hono } from "hono";
-import { bodyLimit } from "hono/body-limit";
-import { cors } from "hono/cors";
 import type { UnofficialStatusCode } from "hono/utils/http-status";
 import type { Logger } from "pino";
 import { getRedactedStack } from "./error-summary";
+import {
+  allowOrigins,
+  limitBodySize,
+  logRequests,
+  type CorsOrigins,
+} from "./middleware";
 import type { QuotaService } from "./quota/quota-service";
 
-const MAX_BODY_BYTES = 4096;
 // nginx's convention. Only the log sees it, because the client has gone.
 const CLIENT_CLOSED_REQUEST = 499 as UnofficialStatusCode;
 const BODY_SHAPE_MESSAGE =
@@ -22,7 +25,7 @@ export interface AppDependencies {
   answerQuestion: (input: AskInput) => string;
   quotaService: QuotaService;
   logger: Logger;
-  corsOrigins: string[] | "*";
+  corsOrigins: CorsOrigins;
 }
 
 export function createApp({
@@ -32,59 +35,36 @@ export function createApp({
   corsOrigins,
 }: AppDependencies): Hono {
   const app = new Hono();
+  app.use(logRequests(logger), allowOrigins(corsOrigins));
 
-  // The URL, headers and body are the client's text, so none of them is logged.
-  app.use(async (context, next) => {
-    const startTime = performance.now();
-    await next();
-    const durationMs = Math.round(performance.now() - startTime);
-    logger.info({ status: context.res.status, durationMs }, "Request handled");
+  app.post(ASK_PATH, limitBodySize(), async (context) => {
+    const body: unknown = await context.req.json().catch(() => null);
+    const parsed = askRequestSchema.safeParse(body, {
+      error: () => BODY_SHAPE_MESSAGE,
+    });
+    if (!parsed.success) {
+      const message = parsed.error.issues[0]?.message;
+      return context.json({ code: "invalid_request", message }, 400);
+    }
+
+    // Composed before the charge, so a failure here needs no refund.
+    const { whiskyName, question } = parsed.data;
+    const response = askResponseSchema.parse({
+      answer: answerQuestion({ whiskyName, question }),
+    });
+
+    const { signal } = context.req.raw;
+    switch (await quotaService.chargeRequest(parsed.data, signal)) {
+      case "allowed":
+        return context.json(response);
+      case "exhausted":
+        return context.json({ code: "quota" }, 429);
+      case "unavailable":
+        return context.json({ code: "unavailable" }, 503);
+      case "aborted":
+        return context.body(null, CLIENT_CLOSED_REQUEST);
+    }
   });
-  app.use(
-    cors({
-      origin: corsOrigins,
-      allowMethods: ["POST"],
-      allowHeaders: ["Content-Type"],
-    }),
-  );
-
-  app.post(
-    ASK_PATH,
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: (context) => context.json({ code: "too_large" }, 413),
-    }),
-    async (context) => {
-      const parsed = askRequestSchema.safeParse(
-        await context.req.json().catch(() => null),
-        {
-          error: () => BODY_SHAPE_MESSAGE,
-        },
-      );
-      if (!parsed.success) {
-        const message = parsed.error.issues[0]?.message;
-        return context.json({ code: "invalid_request", message }, 400);
-      }
-
-      // Composed before the charge, so a failure here needs no refund.
-      const { whiskyName, question } = parsed.data;
-      const response = askResponseSchema.parse({
-        answer: answerQuestion({ whiskyName, question }),
-      });
-
-      const { signal } = context.req.raw;
-      switch (await quotaService.chargeRequest(parsed.data, signal)) {
-        case "allowed":
-          return context.json(response);
-        case "exhausted":
-          return context.json({ code: "quota" }, 429);
-        case "unavailable":
-          return context.json({ code: "unavailable" }, 503);
-        case "aborted":
-          return context.body(null, CLIENT_CLOSED_REQUEST);
-      }
-    },
-  );
 
   app.notFound((context) => context.json({ code: "not_found" }, 404));
   app.onError((error, context) => {

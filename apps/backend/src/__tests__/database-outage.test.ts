@@ -15,7 +15,7 @@ async function startProxiedServer() {
   const server = await startTestServer({
     quotaStore: await openTestStore(proxy.databaseUrl),
   });
-  // Opens several pooled connections, so that a fault affects idle ones too.
+  // Leaves idle connections in the pool for the fault to break.
   await server.exhaustQuota({ installId: crypto.randomUUID() });
   await client.query("truncate quota_charge");
   return { server, proxy, client };

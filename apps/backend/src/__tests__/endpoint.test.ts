@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { createHttpGuideClient } from "@valinch/guide-api/http-client";
 import { expect, test } from "vitest";
 import { REQUEST, startTestServer } from "./support/test-server";
@@ -76,6 +78,17 @@ test("a chunked body over 4 KB gets 413", async () => {
   const server = await startTestServer();
   const body = new Blob([JSON.stringify(REQUEST).padEnd(4097)]).stream();
   expect((await server.postBody(body, { duplex: "half" })).status).toBe(413);
+});
+
+test("a chunked body that understates its Content-Length gets 400", async () => {
+  const server = await startTestServer();
+  const headers = { "Content-Length": 10, "Transfer-Encoding": "chunked" };
+  const body = JSON.stringify(REQUEST).padEnd(4097);
+  const [response] = await once(
+    request(server.url, { method: "POST", headers }).end(body),
+    "response",
+  );
+  expect(response.statusCode).toBe(400);
 });
 
 test("the longest valid fields fit the body limit when fully escaped", async () => {

@@ -42,13 +42,22 @@ function defineContractTests(openStore) {
   test("serialises concurrent additions for one install", async () => {
     const store = await openStore();
     await Promise.all(
-      Array.from({ length: 40 }, () =>
+      Array.from({ length: 400 }, () =>
         store.addCharge("install", (charges) =>
           charges.length < 5 ? buildCharge() : null,
         ),
       ),
     );
     expect(await readCharges(store)).toHaveLength(5);
+  });
+
+  test("keeps concurrent additions for different installs apart", async () => {
+    const store = await openStore();
+    const [, charges] = await Promise.all([
+      insertCharge(store, { installDigest: "other" }),
+      readCharges(store),
+    ]);
+    expect(charges).toEqual([]);
   });
 
   test("removes only the given charge, however often it is asked", async () => {
@@ -84,6 +93,29 @@ describeWithPostgres("the PostgreSQL store", () => {
     expect(await readCharges(await openTestStore(databaseUrl))).toEqual([
       charge,
     ]);
+  });
+
+  test("two stores can charge the same installs in opposite orders", async () => {
+    const { databaseUrl, client } = await createTestSchema();
+    const stores = [
+      await openTestStore(databaseUrl),
+      await openTestStore(databaseUrl),
+    ];
+    const digests = Array.from(
+      { length: 500 },
+      (_, index) => `install-${index % 50}`,
+    );
+    await Promise.all([
+      ...digests.map((installDigest) =>
+        insertCharge(stores[0], { installDigest }),
+      ),
+      ...digests
+        .toReversed()
+        .map((installDigest) => insertCharge(stores[1], { installDigest })),
+    ]);
+    expect((await client.query("select from quota_charge")).rowCount).toBe(
+      1000,
+    );
   });
 
   test("purges more rows than one batch", async () => {

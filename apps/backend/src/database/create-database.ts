@@ -20,6 +20,8 @@ export function createDatabase(
     query_timeout: DATABASE_TIMEOUT_MS,
     // In pipeline mode a query timeout closes the connection. Otherwise the pool would reuse it, still blocked.
     pipeline: true,
+    // By the time one stalled query times out, the idle connections that stalled with it are gone.
+    idleTimeoutMillis: DATABASE_TIMEOUT_MS,
     // PostgreSQL enforces these two, so an unreachable server process cannot keep an install's lock.
     statement_timeout: DATABASE_TIMEOUT_MS,
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,

@@ -1,9 +1,12 @@
 import { sql, type Transaction } from "kysely";
 import type { Logger } from "pino";
+import { createBatcher } from "../database/create-batcher";
 import { createDatabase, type Tables } from "../database/create-database";
 import { migrateDatabase } from "../database/migrate-database";
-import type { QuotaStore } from "./quota-store";
+import type { Charge, QuotaStore } from "./quota-store";
 
+// PostgreSQL sizes its lock table for 64 locks a transaction by default.
+const CHARGE_BATCH_SIZE = 50;
 // Keeps each DELETE well inside the statement timeout.
 const PURGE_BATCH_SIZE = 5000;
 
@@ -20,39 +23,59 @@ export async function openPostgresQuotaStore(
     throw error;
   }
 
-  function runWithInstallLock(
-    installDigest: string,
+  function runWithInstallLocks(
+    installDigests: string[],
     runQueries: (transaction: Transaction<Tables>) => Promise<unknown>,
   ): Promise<void> {
+    // Sorted, so that two transactions cannot deadlock.
+    const lockQuery = sql`
+      select pg_advisory_xact_lock(hashtextextended(digest, 0))
+      from unnest(${installDigests.toSorted()}::text[]) as digest`;
     // At a stricter level the snapshot would predate the lock and miss the previous holder's rows.
     return database
       .transaction()
       .setIsolationLevel("read committed")
       .execute(async (transaction) => {
-        await sql`select pg_advisory_xact_lock(hashtextextended(${installDigest}, 0))`.execute(
-          transaction,
-        );
+        await lockQuery.execute(transaction);
         await runQueries(transaction);
       });
   }
 
-  return {
-    addCharge: (installDigest, createCharge) =>
-      runWithInstallLock(installDigest, async (transaction) => {
-        const charge = createCharge(
+  // Concurrent requests share one transaction, since its five round trips dominate a request's cost.
+  const addToBatch = createBatcher<Parameters<QuotaStore["addCharge"]>>(
+    CHARGE_BATCH_SIZE,
+    (additions) => {
+      const installDigests = additions.map(([installDigest]) => installDigest);
+      return runWithInstallLocks(installDigests, async (transaction) => {
+        const storedCharges = await transaction
+          .selectFrom("quotaCharge")
+          .selectAll()
+          .where("installDigest", "in", installDigests)
+          .execute();
+        const newCharges: Charge[] = [];
+        for (const [installDigest, createCharge] of additions) {
+          const newCharge = createCharge(
+            [...storedCharges, ...newCharges].filter(
+              (charge) => charge.installDigest === installDigest,
+            ),
+          );
+          if (newCharge) newCharges.push(newCharge);
+        }
+        if (newCharges.length > 0)
           await transaction
-            .selectFrom("quotaCharge")
-            .selectAll()
-            .where("installDigest", "=", installDigest)
-            .execute(),
-        );
-        if (charge)
-          await transaction.insertInto("quotaCharge").values(charge).execute();
-      }),
+            .insertInto("quotaCharge")
+            .values(newCharges)
+            .execute();
+      });
+    },
+  );
+
+  return {
+    addCharge: (...addition) => addToBatch(addition),
 
     // The lock orders the DELETE after a COMMIT that is still in flight.
     removeCharge: ({ installDigest, id }) =>
-      runWithInstallLock(installDigest, (transaction) =>
+      runWithInstallLocks([installDigest], (transaction) =>
         transaction.deleteFrom("quotaCharge").where("id", "=", id).execute(),
       ),
 

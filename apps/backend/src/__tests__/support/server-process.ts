@@ -24,7 +24,12 @@ export async function spawnServer(nodeArguments, variables = {}) {
     child.kill("SIGKILL");
     await exitCode;
   });
-  const [line] = await once(createInterface(child.stdout), "line");
+  const lines = createInterface(child.stdout);
+  const [line] = await Promise.race([
+    once(lines, "line"),
+    once(lines, "close"),
+  ]);
+  if (!line) throw new Error("The server exited without logging");
   const firstLog = JSON.parse(line);
   return { ...createTestClient(firstLog.port), child, firstLog, exitCode };
 }
