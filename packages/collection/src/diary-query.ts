@@ -27,7 +27,7 @@ export const getTastingSearchKey = memoizeByIdentity((tasting: Tasting) =>
   ]),
 );
 
-const getBottleSearchKey = memoizeByIdentity((entry: ShelfEntry) =>
+export const getBottleSearchKey = memoizeByIdentity((entry: ShelfEntry) =>
   createSearchKey(entry.name, [entry.distillery, entry.region]),
 );
 
@@ -79,17 +79,17 @@ export function listTastedRegions(
     .map(([region]) => region);
 }
 
-export function insertMonthHeadings(
-  sortedTastings: readonly Tasting[],
-): DiaryItem[] {
-  const items: DiaryItem[] = [];
-  let monthKey: string | undefined;
-  for (const tasting of sortedTastings) {
-    if (monthKey === undefined || !tasting.tastedOn.startsWith(monthKey)) {
-      monthKey = getMonthKey(tasting.tastedOn);
-      items.push(monthKey);
+export const insertMonthHeadings = memoizeByIdentity(
+  (sortedTastings: readonly Tasting[]): readonly DiaryItem[] => {
+    const items: DiaryItem[] = [];
+    let monthKey: string | undefined;
+    for (const tasting of sortedTastings) {
+      if (monthKey === undefined || !tasting.tastedOn.startsWith(monthKey)) {
+        monthKey = getMonthKey(tasting.tastedOn);
+        items.push(monthKey);
+      }
+      items.push(tasting);
     }
-    items.push(tasting);
-  }
-  return items;
-}
+    return items;
+  },
+);

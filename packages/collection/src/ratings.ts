@@ -1,4 +1,5 @@
 import { toEpochDay, type LocalDate } from "./local-date";
+import { memoizeByIdentity } from "./memoize";
 import type { Tasting } from "./tasting";
 
 export interface RatingPoint {
@@ -52,35 +53,37 @@ function sumRatingsByDate(
  * Returns chronological chart points: one per day, or one per interval of
  * equal length when there are more than MAX_RATING_POINTS days.
  */
-export function buildRatingSeries(tastings: readonly Tasting[]): RatingPoint[] {
-  const days = sumRatingsByDate(tastings);
-  const firstDay = days.at(0);
-  const lastDay = days.at(-1);
-  if (!firstDay || !lastDay) return [];
+export const buildRatingSeries = memoizeByIdentity(
+  (tastings: readonly Tasting[]): readonly RatingPoint[] => {
+    const days = sumRatingsByDate(tastings);
+    const firstDay = days.at(0);
+    const lastDay = days.at(-1);
+    if (!firstDay || !lastDay) return [];
 
-  const origin = toEpochDay(firstDay.date);
-  const spanDays = toEpochDay(lastDay.date) - origin + 1;
-  const intervalDays =
-    days.length > MAX_RATING_POINTS ? spanDays / MAX_RATING_POINTS : 1;
+    const origin = toEpochDay(firstDay.date);
+    const spanDays = toEpochDay(lastDay.date) - origin + 1;
+    const intervalDays =
+      days.length > MAX_RATING_POINTS ? spanDays / MAX_RATING_POINTS : 1;
 
-  const intervals = new Map<
-    number,
-    RatingTotal & { firstDate: LocalDate; lastDate: LocalDate }
-  >();
-  for (const { date, ratingSum, tastingCount } of days) {
-    const intervalIndex = Math.floor(
-      (toEpochDay(date) - origin) / intervalDays,
-    );
-    const interval = intervals.get(intervalIndex);
-    intervals.set(intervalIndex, {
-      firstDate: interval?.firstDate ?? date,
-      lastDate: date,
-      ratingSum: (interval?.ratingSum ?? 0) + ratingSum,
-      tastingCount: (interval?.tastingCount ?? 0) + tastingCount,
-    });
-  }
-  return [...intervals.values()].map(({ ratingSum, ...point }) => ({
-    ...point,
-    averageRating: Math.round(ratingSum / point.tastingCount),
-  }));
-}
+    const intervals = new Map<
+      number,
+      RatingTotal & { firstDate: LocalDate; lastDate: LocalDate }
+    >();
+    for (const { date, ratingSum, tastingCount } of days) {
+      const intervalIndex = Math.floor(
+        (toEpochDay(date) - origin) / intervalDays,
+      );
+      const interval = intervals.get(intervalIndex);
+      intervals.set(intervalIndex, {
+        firstDate: interval?.firstDate ?? date,
+        lastDate: date,
+        ratingSum: (interval?.ratingSum ?? 0) + ratingSum,
+        tastingCount: (interval?.tastingCount ?? 0) + tastingCount,
+      });
+    }
+    return [...intervals.values()].map(({ ratingSum, ...point }) => ({
+      ...point,
+      averageRating: Math.round(ratingSum / point.tastingCount),
+    }));
+  },
+);

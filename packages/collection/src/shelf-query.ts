@@ -45,7 +45,7 @@ export const getEntrySortKey = memoizeByIdentity((entry: ShelfEntry) =>
   createSortKey(entry.name),
 );
 
-const sortByName = memoizeByIdentity(
+export const sortByName = memoizeByIdentity(
   (entries: readonly ShelfEntry[]): readonly ShelfEntry[] =>
     entries
       .map((entry) => ({ entry, key: getEntrySortKey(entry) }))

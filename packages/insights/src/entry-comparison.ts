@@ -1,8 +1,4 @@
-import {
-  FLAVOUR_FAMILIES,
-  formatLeadingFamilies,
-  type FlavourFamily,
-} from "@valinch/catalogue/flavour-families";
+import { formatLeadingFamilies } from "@valinch/catalogue/flavour-families";
 import { compareProfiles } from "@valinch/catalogue/similarity";
 import { getAverageRating } from "@valinch/collection/ratings";
 import { getEntryTastings } from "@valinch/collection/record-index";
@@ -25,8 +21,6 @@ export interface ComparedEntry {
 export interface EntryComparison {
   left: ComparedEntry;
   right: ComparedEntry;
-  /** The families that either side has, strongest first. */
-  families: FlavourFamily[];
   /** Full sentences. Null unless both sides have a profile. */
   summary: string | null;
 }
@@ -84,15 +78,5 @@ export function compareEntries(
 ): EntryComparison {
   const left = summarizeEntry(leftEntry, tastings);
   const right = summarizeEntry(rightEntry, tastings);
-  const sumScores = (family: FlavourFamily) =>
-    (left.flavours?.profile[family] ?? 0) +
-    (right.flavours?.profile[family] ?? 0);
-  return {
-    left,
-    right,
-    families: FLAVOUR_FAMILIES.filter((family) => sumScores(family) > 0).sort(
-      (first, second) => sumScores(second) - sumScores(first),
-    ),
-    summary: describeDifferences(left, right),
-  };
+  return { left, right, summary: describeDifferences(left, right) };
 }

@@ -1,5 +1,6 @@
 import { Stack, ThemeProvider } from "expo-router";
-import { use } from "react";
+import { use, useEffect } from "react";
+import { preloadModules } from "@/components/lazy-modules";
 import { ColorSchemeContext } from "@/contexts/color-scheme-context";
 import { useBackgroundTasks } from "@/hooks/use-background-tasks";
 import { useCollection } from "@/hooks/use-collection";
@@ -27,6 +28,7 @@ export default function RootLayout() {
     (state) => state.settings.ageConfirmedAt !== null,
   );
   useBackgroundTasks(isAgeConfirmed);
+  useEffect(() => preloadModules(), []);
 
   return (
     <ThemeProvider value={createNavigationTheme(use(ColorSchemeContext))}>

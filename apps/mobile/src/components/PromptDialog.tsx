@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "@/lib/keyboard-views";
 import { createThemedStyles } from "@/hooks/use-colors";
 import { RADIUS, SPACE } from "@/lib/theme/tokens";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";

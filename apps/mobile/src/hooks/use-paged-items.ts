@@ -7,10 +7,13 @@ export function usePagedItems<Item>(
   items: readonly Item[],
   initialCount: number,
 ) {
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const [requestedCount, setRequestedCount] = useState(initialCount);
+  // A single hidden item takes no more room than the button that would reveal it.
+  const visibleCount =
+    items.length === requestedCount + 1 ? items.length : requestedCount;
   return {
     visibleItems: items.slice(0, visibleCount),
     hiddenCount: Math.max(0, items.length - visibleCount),
-    showMore: () => setVisibleCount(visibleCount + PAGE_SIZE),
+    showMore: () => setRequestedCount(visibleCount + PAGE_SIZE),
   };
 }

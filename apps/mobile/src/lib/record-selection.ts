@@ -9,7 +9,7 @@ import {
 } from "@valinch/collection/entry-status";
 import { sortTastingsNewestFirst } from "@valinch/collection/record-index";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
-import { filterByStatus, sortEntries } from "@valinch/collection/shelf-query";
+import { filterByStatus, sortByName } from "@valinch/collection/shelf-query";
 import type { Tasting } from "@valinch/collection/tasting";
 import {
   listRatingBands,
@@ -53,10 +53,7 @@ export function selectRecords(
   { entries, tastings }: CollectionRecords,
   { figure, value, currency }: RecordSelection,
 ): SelectedRecords | undefined {
-  const entriesByName = sortEntries(entries, tastings, {
-    field: "name",
-    isReversed: false,
-  });
+  const entriesByName = sortByName(entries);
   const isSelectedRegion = ({ region }: { region: string | null }) =>
     region === (value ?? null);
 

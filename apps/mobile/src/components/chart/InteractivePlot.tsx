@@ -1,17 +1,18 @@
-import { lazy, Suspense } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/hooks/use-colors";
 import { useLayoutWidth } from "@/hooks/use-layout-width";
+import { useLazyModule } from "@/hooks/use-lazy-module";
 import type { ChartLayout } from "@/lib/chart-layout";
 import { clamp } from "@/lib/clamp";
 import { AppText } from "../AppText";
+import { ratingPlotModule } from "../lazy-modules";
 import { ScrubArea } from "../ScrubArea";
-import { PLOT_HEIGHT, PLOT_TOP_INSET, toPlotX } from "./plot-metrics";
 import {
   AXIS_LABEL_WIDTH,
-  AXIS_MAX_FONT_SCALE,
-  RatingGrid,
-} from "./RatingGrid";
+  PLOT_HEIGHT,
+  PLOT_TOP_INSET,
+  toPlotX,
+} from "./plot-metrics";
 
 interface InteractivePlotProps {
   layout: ChartLayout;
@@ -23,11 +24,8 @@ interface InteractivePlotProps {
 }
 
 const TICK_LABEL_WIDTH = 80;
-const PLOT_BOTTOM_INSET = 6;
-
-export const loadRatingPlot = () => import("./RatingPlot");
-
-const RatingPlot = lazy(loadRatingPlot);
+const PLOT_BOTTOM_INSET = 10;
+const AXIS_MAX_FONT_SCALE = 1.2;
 
 function getTickAlignment(position: number) {
   if (position === 0) return "left";
@@ -43,6 +41,7 @@ export function InteractivePlot({
 }: InteractivePlotProps) {
   const styles = useStyles();
   const [width, handleLayout] = useLayoutWidth();
+  const plot = useLazyModule(ratingPlotModule);
   const lastIndex = layout.points.length - 1;
   const selectedPoint =
     selectedIndex === null ? undefined : layout.points[selectedIndex];
@@ -55,9 +54,9 @@ export function InteractivePlot({
   }
 
   return (
-    <View style={styles.chart}>
+    <View testID="rating-chart" style={styles.chart}>
       <View aria-hidden style={styles.axes}>
-        <RatingGrid ticks={layout.ratingAxis.ticks} />
+        {plot && width > 0 && <plot.RatingPlot layout={layout} width={width} />}
         {layout.timeTicks.map(({ label: tickLabel, position }) => (
           <AppText
             key={position}
@@ -101,11 +100,6 @@ export function InteractivePlot({
             ]}
           />
         )}
-        <View aria-hidden style={styles.drawing}>
-          <Suspense>
-            {width > 0 && <RatingPlot layout={layout} width={width} />}
-          </Suspense>
-        </View>
       </ScrubArea>
     </View>
   );
@@ -113,13 +107,17 @@ export function InteractivePlot({
 
 const useStyles = createThemedStyles((colors) => ({
   chart: { paddingBottom: 18 },
-  axes: { position: "absolute", inset: 0 },
+  axes: {
+    position: "absolute",
+    inset: 0,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
   tick: { position: "absolute", bottom: 0, width: TICK_LABEL_WIDTH },
   plot: {
     height: PLOT_TOP_INSET + PLOT_HEIGHT + PLOT_BOTTOM_INSET,
     marginLeft: AXIS_LABEL_WIDTH,
   },
-  drawing: { flex: 1, overflow: "hidden", pointerEvents: "none" },
   cursor: {
     position: "absolute",
     top: PLOT_TOP_INSET,

@@ -1,11 +1,12 @@
 import { LineChart } from "react-native-gifted-charts";
 import { useColors } from "@/hooks/use-colors";
 import type { ChartLayout } from "@/lib/chart-layout";
-import { PLOT_HEIGHT, toPlotX } from "./plot-metrics";
+import { TYPOGRAPHY } from "@/lib/theme/tokens";
+import { AXIS_LABEL_WIDTH, PLOT_HEIGHT, toPlotX } from "./plot-metrics";
 
 const MAX_POINTS_WITH_LARGE_MARKERS = 20;
 
-export default function RatingPlot({
+export function RatingPlot({
   layout: { points, ratingAxis },
   width,
 }: {
@@ -30,10 +31,17 @@ export default function RatingPlot({
       endSpacing={width - toPlotX(points.at(-1)?.position ?? 1, width)}
       maxValue={ratingAxis.maximum - ratingAxis.minimum}
       disableScroll
-      hideAxesAndRules
-      yAxisLabelWidth={0}
+      noOfSections={ratingAxis.ticks.length - 1}
+      yAxisLabelTexts={ratingAxis.ticks.map(String).reverse()}
+      yAxisLabelWidth={AXIS_LABEL_WIDTH}
+      yAxisTextStyle={{ ...TYPOGRAPHY.caption, color: colors.onSurfaceVariant }}
+      allowFontScaling={false}
+      rulesType="solid"
+      rulesLength={width}
+      rulesColor={colors.outlineVariant}
+      xAxisLength={width}
       yAxisThickness={0}
-      xAxisThickness={0}
+      xAxisColor={colors.outlineVariant}
       areaChart
       color={colors.primary}
       thickness={2}

@@ -1,6 +1,7 @@
+export const AXIS_LABEL_WIDTH = 28;
 export const PLOT_HEIGHT = 96;
 /** The space that the chart library leaves above its top rule. */
-export const PLOT_TOP_INSET = PLOT_HEIGHT / 20;
+export const PLOT_TOP_INSET = 10;
 /** Keeps the first and last markers inside the plot. */
 export const PLOT_SIDE_INSET = 8;
 

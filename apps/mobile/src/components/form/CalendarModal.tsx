@@ -22,7 +22,7 @@ const FIRST_YEAR = 1900;
 
 registerTranslation(LOCALE, enGB);
 
-export default function CalendarModal({
+export function CalendarModal({
   label,
   value,
   today,

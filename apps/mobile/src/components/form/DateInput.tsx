@@ -1,9 +1,11 @@
 import type { LocalDate } from "@valinch/collection/local-date";
-import { lazy, Suspense, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { useToday } from "@/hooks/use-clock";
+import { useLazyModule } from "@/hooks/use-lazy-module";
 import { formatDate } from "@/lib/format-date";
 import { CalendarIcon } from "@/lib/icons";
+import { calendarModule } from "../lazy-modules";
 import { PickerField } from "./PickerField";
 
 interface DateInputProps {
@@ -14,10 +16,6 @@ interface DateInputProps {
   onClear?: () => void;
 }
 
-export const loadCalendarModal = () => import("./CalendarModal");
-
-const CalendarModal = lazy(loadCalendarModal);
-
 export function DateInput({
   label,
   value,
@@ -25,6 +23,7 @@ export function DateInput({
   onChange,
   onClear,
 }: DateInputProps) {
+  const calendar = useLazyModule(calendarModule);
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const text =
@@ -41,16 +40,14 @@ export function DateInput({
         onPress={() => setIsOpen(true)}
         onClear={onClear}
       />
-      {isOpen && (
-        <Suspense>
-          <CalendarModal
-            label={label}
-            value={value}
-            today={today}
-            onSelect={onChange}
-            onClose={() => setIsOpen(false)}
-          />
-        </Suspense>
+      {isOpen && calendar && (
+        <calendar.CalendarModal
+          label={label}
+          value={value}
+          today={today}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "@/lib/keyboard-views";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton } from "../ActionButton";
 import { Footer } from "../Footer";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView } from "@/lib/keyboard-views";
 import { SPACE } from "@/lib/theme/tokens";
 
 /** Room below the focused field for its chips or error. */

@@ -74,10 +74,11 @@ export function FigureTiles() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.md },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACE.md / 2 },
   tile: {
     flexGrow: 1,
-    minWidth: "47%",
+    minWidth: "50%",
+    padding: SPACE.md / 2,
     maxWidth: "100%",
     borderRadius: RADIUS.card,
   },

@@ -1,9 +1,10 @@
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import { memo } from "react";
+import { usePreloadedModule } from "@/hooks/use-lazy-module";
 import { openEntry, openEntryEditor } from "@/lib/navigation";
+import { gesturesModule } from "../lazy-modules";
 import { PanelSegment, type RowPosition } from "../Panel";
 import { EntryRow } from "./EntryRow";
-import { SwipeActions } from "./SwipeActions";
 
 interface ShelfRowProps extends RowPosition {
   entry: ShelfEntry;
@@ -22,21 +23,29 @@ export const ShelfRow = memo(function ShelfRow({
   onPressStatus,
   onLogTasting,
 }: ShelfRowProps) {
+  const gestures = usePreloadedModule(gesturesModule);
+  const row = (
+    <EntryRow
+      entry={entry}
+      lastRating={lastRating}
+      hasPrice={hasPrice}
+      onPress={openEntry}
+      onPressStatus={onPressStatus}
+    />
+  );
   return (
     <PanelSegment isFirst={isFirst} isLast={isLast}>
-      <SwipeActions
-        entryId={entry.id}
-        onLogTasting={onLogTasting}
-        onEdit={openEntryEditor}
-      >
-        <EntryRow
-          entry={entry}
-          lastRating={lastRating}
-          hasPrice={hasPrice}
-          onPress={openEntry}
-          onPressStatus={onPressStatus}
-        />
-      </SwipeActions>
+      {gestures ? (
+        <gestures.SwipeActions
+          entryId={entry.id}
+          onLogTasting={onLogTasting}
+          onEdit={openEntryEditor}
+        >
+          {row}
+        </gestures.SwipeActions>
+      ) : (
+        row
+      )}
     </PanelSegment>
   );
 });

@@ -1,12 +1,11 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { createRuntime, RuntimeContext } from "@/contexts/runtime-context";
 import type { Services } from "@/lib/services";
 import { FONT_ASSETS } from "@/lib/theme/font-assets";
+import { InputProviders } from "./InputProviders";
 import { RecoveryScreen } from "./RecoveryScreen";
 import { ThemeProviders } from "./ThemeProviders";
 import { ToastHost } from "./ToastHost";
@@ -37,18 +36,16 @@ export function AppProviders({
   if (isLoading) return null;
   return (
     <RuntimeContext value={runtime}>
-      <GestureHandlerRootView>
-        <KeyboardProvider>
-          <ThemeProviders>
-            {loadStatus.code === "ready" ? (
-              children
-            ) : (
-              <RecoveryScreen failure={loadStatus} />
-            )}
-            <ToastHost />
-          </ThemeProviders>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <InputProviders>
+        <ThemeProviders>
+          {loadStatus.code === "ready" ? (
+            children
+          ) : (
+            <RecoveryScreen failure={loadStatus} />
+          )}
+          <ToastHost />
+        </ThemeProviders>
+      </InputProviders>
     </RuntimeContext>
   );
 }

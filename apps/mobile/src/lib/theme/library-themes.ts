@@ -1,19 +1,15 @@
 import { DarkTheme, DefaultTheme, type Theme } from "expo-router";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from "react-native-paper";
+import { configureFonts, type MD3Theme } from "react-native-paper";
 import { COLORS_BY_SCHEME, type ColorScheme } from "./colors";
 import { FONTS } from "./tokens";
 
 /** Overrides every Material 3 role; any role left out shows Paper's default purple. */
-export function createPaperTheme(scheme: ColorScheme): MD3Theme {
+export function createPaperTheme(scheme: ColorScheme): Partial<MD3Theme> {
   const colors = COLORS_BY_SCHEME[scheme];
   const { surface } = colors;
   return {
-    ...(scheme === "dark" ? MD3DarkTheme : MD3LightTheme),
+    version: 3,
+    dark: scheme === "dark",
     fonts: configureFonts({
       config: { fontFamily: FONTS.medium, fontWeight: "normal" },
     }),

@@ -1,0 +1,2 @@
+// Both providers wrap native views that a browser does not have.
+export { Fragment as InputProviders } from "react";
