@@ -1,3 +1,5 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
 import type { ConfigContext } from "expo/config";
 
 // The guide client appends its path to the value, so a query, fragment or space would break it.
@@ -14,7 +16,14 @@ function assertGuideUrl(guideUrl = ""): void {
 }
 
 /** Every release build evaluates this file. `config` is the content of app.json. */
-export default function getReleaseConfig({ config }: ConfigContext) {
+export default function getReleaseConfig({
+  config,
+  projectRoot,
+}: ConfigContext) {
+  // `expo export` evaluates this file before it loads .env.
+  const envFilePath = join(projectRoot, ".env");
+  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+
   assertGuideUrl(process.env.EXPO_PUBLIC_GUIDE_URL);
   return config;
 }

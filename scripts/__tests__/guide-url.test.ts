@@ -1,10 +1,29 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import getReleaseConfig from "../../apps/mobile/app.config";
 import { introspectReleaseConfig } from "./release-config";
 
 const config = { name: "Valinch" };
 
-afterEach(() => vi.unstubAllEnvs());
+let projectRoot;
+
+function writeEnvFile(guideUrl) {
+  writeFileSync(
+    join(projectRoot, ".env"),
+    `EXPO_PUBLIC_GUIDE_URL=${guideUrl}\n`,
+  );
+}
+
+beforeEach(() => {
+  projectRoot = mkdtempSync(join(tmpdir(), "valinch-config-"));
+});
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+  rmSync(projectRoot, { recursive: true });
+});
 
 describe("EXPO_PUBLIC_GUIDE_URL", () => {
   it.each([
@@ -14,7 +33,7 @@ describe("EXPO_PUBLIC_GUIDE_URL", () => {
   ])("accepts %j", (guideUrl) => {
     vi.stubEnv("EXPO_PUBLIC_GUIDE_URL", guideUrl);
 
-    expect(getReleaseConfig({ config })).toEqual(config);
+    expect(getReleaseConfig({ config, projectRoot })).toEqual(config);
   });
 
   it.each([
@@ -28,13 +47,33 @@ describe("EXPO_PUBLIC_GUIDE_URL", () => {
   ])("rejects %j and quotes it", (guideUrl) => {
     vi.stubEnv("EXPO_PUBLIC_GUIDE_URL", guideUrl);
 
-    expect(() => getReleaseConfig({ config })).toThrow(`but is "${guideUrl}"`);
+    expect(() => getReleaseConfig({ config, projectRoot })).toThrow(
+      `but is "${guideUrl}"`,
+    );
   });
 
   it("rejects an unset variable", () => {
     vi.stubEnv("EXPO_PUBLIC_GUIDE_URL", undefined);
 
-    expect(() => getReleaseConfig({ config })).toThrow("but is not set");
+    expect(() => getReleaseConfig({ config, projectRoot })).toThrow(
+      "but is not set",
+    );
+  });
+
+  it("reads it from .env", () => {
+    vi.stubEnv("EXPO_PUBLIC_GUIDE_URL", undefined);
+    writeEnvFile("https://file.example.com");
+
+    expect(getReleaseConfig({ config, projectRoot })).toEqual(config);
+  });
+
+  it("prefers the environment to .env", () => {
+    vi.stubEnv("EXPO_PUBLIC_GUIDE_URL", "https://shell.example.com");
+    writeEnvFile("https://file.example.com");
+
+    getReleaseConfig({ config, projectRoot });
+
+    expect(process.env.EXPO_PUBLIC_GUIDE_URL).toBe("https://shell.example.com");
   });
 
   it("makes the Expo CLI fail when it is not https", () => {

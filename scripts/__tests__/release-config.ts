@@ -7,7 +7,7 @@ export function introspectReleaseConfig(
   const output = runExpo(
     RELEASE_ENTRY_DIRECTORY,
     ["config", "--type", "introspect", "--json"],
-    { EXPO_PUBLIC_GUIDE_URL: guideUrl, EXPO_NO_DOTENV: "1" },
+    { EXPO_PUBLIC_GUIDE_URL: guideUrl },
   );
   return JSON.parse(output);
 }
