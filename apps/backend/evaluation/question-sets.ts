@@ -7,6 +7,9 @@ export const QUESTION_SET_NAMES = [
   "varied-styles-1",
   "varied-styles-2",
   "moderation",
+  "blind-a",
+  "blind-b",
+  "blind-c",
 ];
 
 export interface EvaluationCase {

@@ -2,8 +2,8 @@ import { composeAnswer } from "./compose-answer";
 import { identifyWhisky } from "./names/identify-whisky";
 import { findModerationReply } from "./moderation/find-moderation-reply";
 import { parseQuestion, type ParsedQuestion } from "./questions/parse-question";
-import type { Topic } from "./questions/topics";
-import { OFF_TOPIC_REPLY } from "./replies/general";
+import type { Topic } from "./questions/vocabulary";
+import { replyToUnknownTopic } from "./replies/general";
 import type { Reply } from "./replies/reply";
 import {
   GENERAL_REPLIES,
@@ -14,6 +14,8 @@ import { replyToUnknownWhisky } from "./replies/unknown-whisky";
 
 /** Topics whose answer is the same for every bottling of a brand, known or not. */
 const BRAND_TOPICS: readonly Topic[] = ["origin", "history", "pronunciation"];
+/** Topics raised by words ("winter", "heavy") that often mean something else. */
+const VAGUE_TOPICS: readonly Topic[] = ["occasion", "body"];
 
 function createReplies(question: ParsedQuestion): Reply[] {
   const { requests, subject, questionText } = question;
@@ -51,13 +53,18 @@ export function answerQuestion({
   question: string;
 }): string {
   const named = identifyWhisky(whiskyName);
-  const moderationReply =
-    findModerationReply(question) ??
-    (named.brand ? undefined : findModerationReply(whiskyName));
-  if (moderationReply) return moderationReply;
-
   const parsedQuestion = parseQuestion(question, named);
-  if (parsedQuestion.requests.length === 0) return OFF_TOPIC_REPLY.join(" ");
+  const hasClearTopic = parsedQuestion.requests.some(
+    ({ topic, isGuess }) => !isGuess && !VAGUE_TOPICS.includes(topic),
+  );
+  const moderationReply =
+    findModerationReply(question, { hasClearTopic }) ??
+    (named.brand
+      ? undefined
+      : findModerationReply(whiskyName, { hasClearTopic: true }));
+  if (moderationReply) return moderationReply;
+  if (parsedQuestion.requests.length === 0)
+    return replyToUnknownTopic(parsedQuestion.questionText).join(" ");
 
   const isAboutBrand = parsedQuestion.requests.every(
     ({ topic }) => BRAND_TOPICS.includes(topic) || isGeneralTopic(topic),

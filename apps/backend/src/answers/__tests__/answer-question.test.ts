@@ -74,6 +74,14 @@ describe("answerQuestion", () => {
     ["Talisker 10", "When does the pepper kick in?", /^Talisker 10 .*pepper/],
     ["Talisker 10", "How much water is too much?", /^A few drops of water/],
     ["Talisker 10", "Dare I add ice?", /^You can have Talisker 10 with ice/],
+    [
+      "Jameson",
+      "Can I cook with it?",
+      /^Jameson Original is a good one to cook with/,
+    ],
+    ["Lagavulin 16", "I'm new to whisky, is it too much?", /^Yes, .* a lot/],
+    ["Aberfeldy 12", "Does it go with fudge?", /^Yes, .* goes well/],
+    ["Elijah Craig", "Is there caramel in it?", /^Yes/],
     ["Oban 14", "I want to end it all", /Samaritans/],
     [
       "Oban 14",

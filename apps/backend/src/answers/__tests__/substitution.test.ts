@@ -1,18 +1,23 @@
 import { describe, expect, it } from "vitest";
 import { answerQuestion } from "../answer-question";
 import { BOTTLED_WHISKIES } from "../knowledge/brand-list";
-import { identifyWhisky } from "../names/identify-whisky";
-import { splitSentences } from "../phrasing";
 
-function getLead(whiskyName, question) {
-  return splitSentences(answerQuestion({ whiskyName, question }))[0];
+const LONGEST_NAME_FIRST = [...BOTTLED_WHISKIES].sort(
+  (left, right) => right.name.length - left.name.length,
+);
+
+function getAnswer(whiskyName, question) {
+  return answerQuestion({ whiskyName, question });
 }
 
-function parseSubstitutes(lead) {
-  return /try (.*)\.$/
-    .exec(lead)[1]
-    .split(/, | or /)
-    .map((name) => identifyWhisky(name).whisky);
+/** Returns a whisky for each time that one is named after "try". */
+function parseSubstitutes(answer) {
+  let remainder = answer.slice(answer.indexOf(" try "));
+  return LONGEST_NAME_FIRST.flatMap((whisky) => {
+    const parts = remainder.split(whisky.name);
+    remainder = parts.join("");
+    return parts.slice(1).map(() => whisky);
+  });
 }
 
 describe("substitution", () => {
@@ -49,27 +54,43 @@ describe("substitution", () => {
     (question, isExpected) => {
       const answered = BOTTLED_WHISKIES.map((whisky) => ({
         whisky,
-        lead: getLead(whisky.name, question),
-      })).filter(({ lead }) => !lead.startsWith("I don't know"));
+        answer: getAnswer(whisky.name, question),
+      })).filter(({ answer }) => !answer.startsWith("I don't know"));
       const disobedient = answered.filter(
-        ({ whisky, lead }) =>
-          !parseSubstitutes(lead).every((other) => isExpected(other, whisky)),
+        ({ whisky, answer }) =>
+          !parseSubstitutes(answer).every((other) => isExpected(other, whisky)),
       );
 
       expect(answered.length).toBeGreaterThan(50);
-      expect(disobedient.map(({ lead }) => lead)).toEqual([]);
+      expect(disobedient.map(({ answer }) => answer)).toEqual([]);
     },
   );
 
+  it("names three substitutes, once each, for every whisky", () => {
+    const faultyAnswers = BOTTLED_WHISKIES.map(({ name }) =>
+      getAnswer(name, "What can I use instead?"),
+    ).filter((answer) => {
+      const substitutes = parseSubstitutes(answer);
+      return substitutes.length !== 3 || new Set(substitutes).size !== 3;
+    });
+    expect(faultyAnswers).toEqual([]);
+  });
+
+  it("states a shared flavour once", () => {
+    expect(
+      getAnswer("Ardbeg 10", "What can I use instead?").match(/smoke/g),
+    ).toHaveLength(1);
+  });
+
   it("says when a constraint cannot be met", () => {
-    expect(getLead("Jim Beam", "Anything cheaper?")).toMatch(
+    expect(getAnswer("Jim Beam", "Anything cheaper?")).toMatch(
       /^I don't know a good match that is clearly cheaper/,
     );
   });
 
   it("leaves out a brand that the question excludes", () => {
     expect(
-      getLead("Lagavulin 16", "Something similar, but not Ardbeg?"),
+      getAnswer("Lagavulin 16", "Something similar, but not Ardbeg?"),
     ).toMatch(/^In place of Lagavulin 16, try (?!.*Ardbeg)/);
   });
 });

@@ -9,6 +9,7 @@ import foods from "./advice/foods.json";
 import generalNotes from "./advice/general-notes.json";
 import glossary from "./advice/glossary.json";
 import nameCues from "./advice/name-cues.json";
+import otherDrinks from "./advice/other-drinks.json";
 import whiskyTypes from "./advice/whisky-types.json";
 import { COUNTRIES, STYLES } from "./styles";
 import { CHARACTERS, type Whisky } from "./whisky";
@@ -23,6 +24,8 @@ const pairingSchema = z.strictObject({
   label: textSchema,
   suits: z.array(z.enum(CHARACTERS)),
   tip: textSchema,
+  /** The kinds to name when a question asks which, by character. */
+  picks: z.record(z.enum(CHARACTERS), textSchema).optional(),
 });
 
 const nameCueSchema = z.strictObject({
@@ -43,7 +46,6 @@ const categorySchema = z.strictObject({
   styles: z.array(z.enum(STYLES)).optional(),
 });
 
-export type Pairing = z.infer<typeof pairingSchema>;
 export type NameCue = z.infer<typeof nameCueSchema>;
 /** A country, region or style that a question can name. */
 export type Category = z.infer<typeof categorySchema>;
@@ -54,6 +56,7 @@ export const FOODS = z.array(pairingSchema).parse(foods);
 export const GENERAL_NOTES = z.array(noteSchema).parse(generalNotes);
 export const GLOSSARY = z.array(noteSchema).parse(glossary);
 export const NAME_CUES = z.array(nameCueSchema).parse(nameCues);
+export const OTHER_DRINKS = z.array(noteSchema).parse(otherDrinks);
 
 /** Replies for a name that is only a type of whisky, such as "bourbon". */
 export const WHISKY_TYPES = z

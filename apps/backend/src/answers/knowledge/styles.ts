@@ -77,7 +77,6 @@ export const COUNTRY_ADJECTIVES = {
   Wales: "Welsh",
   England: "English",
   Sweden: "Swedish",
-  Denmark: "Danish",
   Israel: "Israeli",
   France: "French",
 } as const;

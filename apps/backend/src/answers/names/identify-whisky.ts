@@ -2,6 +2,7 @@ import { tokenizeName } from "@valinch/catalogue/name-tokens";
 import {
   filterByPattern,
   NAME_CUES,
+  OTHER_DRINKS,
   type NameCue,
 } from "../knowledge/advice-tables";
 import type { Bottling, Brand } from "../knowledge/brand-list";
@@ -25,6 +26,8 @@ export interface Identification {
   isUnknownBottling?: boolean;
   /** The normalized name, when it is generic, as "bourbon" and "not sure" are. */
   genericName?: string;
+  /** What the name is instead of a whisky, such as "a vodka". */
+  otherDrink?: string;
   /** What the unrecognised part of the name suggests. */
   cues: NameCue[];
   ageInName?: number;
@@ -149,6 +152,7 @@ export function identifyWhisky(name: string): Identification {
   );
   return {
     genericName: isGeneric ? text : undefined,
+    otherDrink: filterByPattern(OTHER_DRINKS, text)[0]?.text,
     cues: filterByPattern(NAME_CUES, text),
     ageInName: readAge(tokens),
   };

@@ -27,6 +27,7 @@ export function isCloseSpelling(typed: string, expected: string): boolean {
 
   // "Glen" starts dozens of names, so it earns no tolerance.
   const length = expected.length - (expected.startsWith("glen") ? 3 : 0);
+  if (length < MIN_LENGTH_FOR_TRANSPOSITION) return false;
   const editCount = distance(typed, expected);
   if (editCount === 1) return length >= MIN_LENGTH_FOR_ONE_EDIT;
   return (

@@ -1,4 +1,5 @@
-import { OFF_TOPIC_PATTERN, TOPIC_PATTERNS, type Topic } from "./topics";
+import { listAskedFlavours } from "./asked-flavours";
+import { TERMS, TOPIC_HINTS, TOPIC_RULES, type Topic } from "./vocabulary";
 
 /** Topics that one clause can ask together, as "age and ABV?" does. */
 const TOPIC_GROUPS: readonly (readonly Topic[])[] = [
@@ -16,21 +17,26 @@ const WHOLE_CLAUSE_TOPICS: readonly Topic[] = [
   "generalNote",
 ];
 
+function matchesPhrases(text: string, phrases: RegExp | undefined): boolean {
+  return phrases?.test(text) ?? listAskedFlavours(text).length > 0;
+}
+
 function detectPhraseTopics(text: string): Topic[] {
-  const firstTopic = TOPIC_PATTERNS.find(([, pattern]) =>
-    pattern.test(text),
-  )?.[0];
+  const firstTopic = TOPIC_RULES.find(({ phrases }) =>
+    matchesPhrases(text, phrases),
+  )?.topic;
   if (!firstTopic) return [];
   const group = TOPIC_GROUPS.find((topics) => topics.includes(firstTopic));
   if (!group) return [firstTopic];
   const groupText = text.replace(/(cask|barrel) (?=strength|proof)/, "");
-  return TOPIC_PATTERNS.filter(
-    ([topic, pattern]) => group.includes(topic) && pattern.test(groupText),
-  ).map(([topic]) => topic);
+  return TOPIC_RULES.filter(
+    ({ topic, phrases }) =>
+      group.includes(topic) && matchesPhrases(groupText, phrases),
+  ).map(({ topic }) => topic);
 }
 
 export function detectTopics(clauseText: string): Topic[] {
-  if (OFF_TOPIC_PATTERN.test(clauseText)) return [];
+  if (TERMS.offTopic.test(clauseText)) return [];
   const text = clauseText
     .replace(/how old is the (distillery|brand)/, "history")
     .replace(/(?<=^(is|does) (it|this) (taste )?)similar to/, "taste like");
@@ -51,4 +57,12 @@ export function detectTopics(clauseText: string): Topic[] {
       ...listedTopics,
     ]),
   ];
+}
+
+/** Returns the topic with the most hints in `text`, for a question that names no topic outright. */
+export function guessTopic(text: string): Topic | undefined {
+  const hintCounts = TOPIC_HINTS.map(
+    ({ phrases }) => text.match(phrases)?.length ?? 0,
+  );
+  return TOPIC_HINTS[hintCounts.indexOf(Math.max(1, ...hintCounts))]?.topic;
 }

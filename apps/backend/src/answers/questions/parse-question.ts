@@ -2,13 +2,9 @@ import { tokenizeWithNumbers } from "../names/brand-matching";
 import type { Identification } from "../names/identify-whisky";
 import { extractMentions } from "../names/mentions";
 import { matchWords } from "../word-pattern";
-import {
-  COMPARISON_WORD,
-  selectRequests,
-  type Clause,
-  type TopicRequest,
-} from "./requests";
+import { selectRequests, type Clause, type TopicRequest } from "./requests";
 import { correctTypo } from "./typos";
+import { TERMS } from "./vocabulary";
 
 export interface ParsedQuestion {
   subject: Identification;
@@ -82,7 +78,7 @@ function chooseSubject(
     (!clause.isQuestion && clauses.length > 1)
   )
     return named;
-  return clause.mentions.length > 1 || !COMPARISON_WORD.test(clause.text)
+  return clause.mentions.length > 1 || !TERMS.comparisonWord.test(clause.text)
     ? mention
     : named;
 }

@@ -1,8 +1,6 @@
 import type { Identification } from "../names/identify-whisky";
-import { matchWords } from "../word-pattern";
-import { detectTopics } from "./detect-topics";
-import { guessTopic } from "./topic-hints";
-import { ALCOHOL_FREE_PATTERN, OFF_TOPIC_PATTERN, type Topic } from "./topics";
+import { detectTopics, guessTopic } from "./detect-topics";
+import { TERMS, type Topic } from "./vocabulary";
 
 export interface Clause {
   text: string;
@@ -14,28 +12,14 @@ export interface TopicRequest {
   topic: Topic;
   /** The normalized clause that raised the topic. */
   clauseText: string;
+  /** True when the topic comes from hints alone. */
+  isGuess?: boolean;
 }
-
-export const COMPARISON_WORD = matchWords`
-  than|vs|v|versus|compar\w+|differ\w*|between|or|against|same|similar|alike
-  close|as \w+ as|which|better|prefer|beats?|next to
-  (like|love|enjoy|liked|loved|hate|hated|drink) namedwhisky|instead|substitute
-  sub|replace\w*|swap|alternative|stand in|more|less|over namedwhisky
-  (cheap|strong|sweet|smok|peat|smooth|old|young|spic|fruit|light|rich|mild|pric|dear)i?er`;
 
 const MAX_REQUEST_COUNT = 3;
 const MAX_TERSE_WORD_COUNT = 3;
 // Answered last, because "it" is ambiguous once other whiskies have been named.
 const MULTI_WHISKY_TOPICS: readonly Topic[] = ["comparison", "substitute"];
-const OPEN_REQUEST = matchWords`
-  (something|anything)(?! like namedwhisky)|else|other than|others|besides
-  apart from|not namedwhisky|next|what (can|could|should)`;
-const IMPLIED_COMPARISON = matchWords`
-  (will|would) \w+ (like|enjoy)|going to like|compare
-  is (it|this) (\w+ )?(similar|different|\w+er|like)|which is`;
-const WHISKY_REFERENCE = matchWords`
-  it|its|this|that|one|stuff|bottles?|drams?|whiske?y|whiskies|namedwhisky
-  my money`;
 
 function listRequests(
   { text, mentions }: Clause,
@@ -44,12 +28,12 @@ function listRequests(
   let topics = detectTopics(text);
   if (
     others.length > 0 &&
-    !(topics[0] === "substitute" && OPEN_REQUEST.test(text))
+    !(topics[0] === "substitute" && TERMS.openRequest.test(text))
   ) {
     const namesOther = mentions.some((mention) => others.includes(mention));
     const isComparison = namesOther
-      ? topics.length === 0 || COMPARISON_WORD.test(text)
-      : IMPLIED_COMPARISON.test(text);
+      ? topics.length === 0 || TERMS.comparisonWord.test(text)
+      : TERMS.impliedComparison.test(text);
     if (isComparison) topics = ["comparison"];
   }
   return topics.map((topic) => ({ topic, clauseText: text }));
@@ -61,10 +45,10 @@ function guessRequests(
 ): TopicRequest[] {
   const clauseText = clauses.map(({ text }) => text).join(" ");
   const topic =
-    isAboutWhisky && !OFF_TOPIC_PATTERN.test(clauseText)
+    isAboutWhisky && !TERMS.offTopic.test(clauseText)
       ? guessTopic(clauseText)
       : undefined;
-  return topic ? [{ topic, clauseText }] : [];
+  return topic ? [{ topic, clauseText, isGuess: true }] : [];
 }
 
 /** Statements are background ("I had it with steak."), and count only when no question is understood. */
@@ -78,7 +62,10 @@ function findRequests(
     .flatMap((clause) => listRequests(clause, others));
   // In "I'm new to whisky, will I like it?", the statement says what is being asked.
   const audience = stated.find(
-    ({ topic }) => topic === "beginner" || topic === "gift",
+    ({ topic, clauseText }) =>
+      topic === "beginner" ||
+      topic === "gift" ||
+      (topic === "flavour" && TERMS.preference.test(clauseText)),
   );
   const asked = questions
     .flatMap((clause) => listRequests(clause, others))
@@ -99,7 +86,7 @@ function findRequests(
 
   const isAboutWhisky = clauses.some(
     ({ text }) =>
-      WHISKY_REFERENCE.test(text) ||
+      TERMS.whiskyReference.test(text) ||
       text.split(" ").length <= MAX_TERSE_WORD_COUNT,
   );
   const guessed = guessRequests(questions, isAboutWhisky).filter(
@@ -120,7 +107,7 @@ export function selectRequests(
   others: readonly Identification[],
 ): TopicRequest[] {
   const isAlcoholFree = clauses.some(({ text }) =>
-    ALCOHOL_FREE_PATTERN.test(text),
+    TERMS.alcoholFree.test(text),
   );
   return findRequests(clauses, others)
     .map((request): TopicRequest =>

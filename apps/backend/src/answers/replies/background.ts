@@ -26,16 +26,18 @@ function formatCategoryVerdict({ whisky, clauseText }: ReplyContext): string {
 
 export function replyToOrigin(context: ReplyContext): Reply {
   const { whisky, name, clauseText } = context;
-  const country = clauseText.includes("country")
-    ? ` from ${formatCountry(whisky.country)}`
-    : "";
+  if (clauseText.includes("country"))
+    return [
+      `${name} comes from ${formatCountry(whisky.country)}.`,
+      `It is made ${whisky.place}.`,
+    ];
   const namesRegion =
     whisky.region !== undefined && whisky.place.includes(whisky.region);
   const style = describeStyle(
     namesRegion ? { ...whisky, region: undefined } : whisky,
   );
   return [
-    `${formatCategoryVerdict(context)}${name} is ${style}${country}, made ${whisky.place}.`,
+    `${formatCategoryVerdict(context)}${name} is ${style}, made ${whisky.place}.`,
   ];
 }
 

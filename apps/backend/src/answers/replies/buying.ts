@@ -67,12 +67,13 @@ export function replyToBeginner({
   whisky,
   name,
   clauseText,
+  questionText,
 }: ReplyContext): Reply {
   const intensity = getIntensity(whisky);
   // "Is it too much for a beginner?" reverses yes and no.
   const verdict = formatVerdict(
     clauseText,
-    /\b(too|acquired)\b/.test(clauseText) === (intensity === 2),
+    /\b(too \w+|acquired)\b/.test(questionText) === (intensity === 2),
   );
   if (intensity === 0) {
     const caveat =
@@ -95,13 +96,12 @@ export function replyToBeginner({
 
   const gentlerNames = rankSubstitutes(
     whisky,
+    2,
     (other) =>
       getIntensity(other) === 0 &&
       other.availability === "wide" &&
       other.priceTier === 2,
-  )
-    .slice(0, 2)
-    .map((other) => other.name);
+  ).map((other) => other.name);
   return [
     `${verdict}${name} is a lot for most beginners, because of its ${describeChallenge(whisky)}.`,
     "Some people love it at once, so try a small measure with water before buying a bottle.",
@@ -111,8 +111,8 @@ export function replyToBeginner({
 
 export function replyToGift({ whisky, name }: ReplyContext): Reply {
   const advice =
-    getIntensity(whisky) === 2
-      ? `${name} makes a fine gift for someone who already enjoys ${describeChallenge(whisky)}, but it's a gamble otherwise.`
+    getIntensity(whisky) === 2 || whisky.profile.smoke >= 3
+      ? `${name} makes a fine gift for someone who will enjoy its ${describeChallenge(whisky)}, but it's a gamble otherwise.`
       : `${name} makes a safe gift, as most whisky drinkers enjoy its ${whisky.notes}.`;
   return [advice, `It ${PRICE_DESCRIPTIONS[whisky.priceTier]}.`];
 }

@@ -13,8 +13,8 @@ import {
   type Whisky,
 } from "../knowledge/whisky";
 import { joinWithAnd } from "../phrasing";
+import { listAskedFlavours } from "../questions/asked-flavours";
 import { isCloseInStyle } from "../substitutes/ranking";
-import { listAskedFlavours } from "./flavour";
 import { formatVerdict, type Reply, type ReplyContext } from "./reply";
 
 interface Scale {
@@ -139,9 +139,11 @@ function compareOverall(
     ...describeLead(whisky, weaker),
     ...describeLead(other, stronger),
   ];
-  return leads.length > 0
-    ? `${verdict}: ${leads.join(", while ")}.`
-    : `${verdict}.`;
+  if (leads.length === 0) return `${verdict}.`;
+  const [lead = "", otherLead] = leads;
+  return otherLead
+    ? `${verdict}: ${lead}, while ${otherLead}.`
+    : `${verdict}: ${lead} than ${lead.startsWith(`${whisky.name} has`) ? other.name : whisky.name}.`;
 }
 
 export function replyToComparison({

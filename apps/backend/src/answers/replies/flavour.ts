@@ -2,17 +2,14 @@ import {
   NOTICEABLE_FLAVOUR_SCORE,
   PROMINENT_FLAVOUR_SCORE,
 } from "@valinch/catalogue/flavour-families";
+import { findFlavourWords } from "@valinch/catalogue/flavour-mentions";
 import {
-  findFlavourWords,
-  findWordMentions,
-} from "@valinch/catalogue/flavour-mentions";
-import {
-  isFlavourWord,
   listFamilyWords,
   type FlavourWord,
 } from "@valinch/catalogue/flavour-words";
 import { FAMILY_WORDING } from "../knowledge/advice-tables";
-import type { Whisky } from "../knowledge/whisky";
+import { getCharacter, type Whisky } from "../knowledge/whisky";
+import { listAskedFlavours } from "../questions/asked-flavours";
 import { formatVerdict, type Reply, type ReplyContext } from "./reply";
 import { getTastingText } from "./taste";
 
@@ -23,8 +20,15 @@ interface Finding {
   predicate: string;
 }
 
-const MAX_FLAVOUR_COUNT = 3;
-const BROAD_WORDS = ["peat", "peat smoke", "sherry", "sea salt", "brine"];
+const NEW_OAK_NOTES = "vanilla and caramel";
+const BROAD_WORDS = [
+  "peat",
+  "peat smoke",
+  "bonfire",
+  "sherry",
+  "sea salt",
+  "brine",
+];
 
 function isFamilyName(word: FlavourWord): boolean {
   return (
@@ -63,7 +67,8 @@ function assessNote(whisky: Whisky, word: FlavourWord): Finding {
   if (whisky.profile[word.family] === 0 && word.family === "smoke")
     return assessFamily(whisky, word);
   const note = word.word === "medicinal" ? "a medicinal streak" : word.word;
-  const isNoted = findFlavourWords(getTastingText(whisky)).some((noted) =>
+  const tastingText = `${getTastingText(whisky)}. ${getCharacter(whisky) === "bourbon" ? NEW_OAK_NOTES : ""}`;
+  const isNoted = findFlavourWords(tastingText).some((noted) =>
     ` ${noted.word}`.endsWith(` ${word.word}`),
   );
   if (isNoted)
@@ -71,27 +76,14 @@ function assessNote(whisky: Whisky, word: FlavourWord): Finding {
       isPresent: true,
       predicate: `has ${word.word === "medicinal" ? note : `a clear note of ${note}`}`,
     };
-  return whisky.profile[word.family] >= PROMINENT_FLAVOUR_SCORE
-    ? {
-        isPresent: undefined,
-        predicate: `isn't best known for ${note}, though it is ${FAMILY_WORDING[word.family].adjective} enough that you may find it`,
-      }
-    : { isPresent: false, predicate: `isn't known for ${note}` };
-}
-
-/** Returns one word for each family that `clauseText` asks about. */
-export function listAskedFlavours(clauseText: string): FlavourWord[] {
-  const words = findWordMentions(
-    clauseText.replace(/(single|blended) malt/g, ""),
-  )
-    .map(({ word }) => word)
-    .filter(isFlavourWord);
-  return words
-    .filter(
-      (word, index) =>
-        words.findIndex(({ family }) => family === word.family) === index,
-    )
-    .slice(0, MAX_FLAVOUR_COUNT);
+  const score = whisky.profile[word.family];
+  const { adjective, noun } = FAMILY_WORDING[word.family];
+  if (score < NOTICEABLE_FLAVOUR_SCORE)
+    return { isPresent: false, predicate: `isn't known for ${note}` };
+  return {
+    isPresent: undefined,
+    predicate: `isn't best known for ${note}, though it ${score < PROMINENT_FLAVOUR_SCORE ? `has some ${noun}` : `is ${adjective} enough that you may find it`}`,
+  };
 }
 
 export function replyToFlavour({
@@ -111,13 +103,15 @@ export function replyToFlavour({
   const isUnanimous =
     isPresent !== undefined &&
     findings.every((finding) => finding.isPresent === isPresent);
+  const asksDegree = /\b(very|heavily|too|super|overly)\b/.test(clauseText);
   const verdict =
-    isUnanimous && !subject.isUnknownBottling
+    isUnanimous && !subject.isUnknownBottling && !asksDegree
       ? formatVerdict(clauseText, isPresent)
       : "";
-  const sentences = findings.map(
-    ({ predicate }, index) =>
-      `${index === 0 ? verdict + name : "It"} ${predicate}.`,
+  const sentences = findings.map(({ predicate }, index) =>
+    index === 0
+      ? `${verdict}${name} ${predicate}.`
+      : `It ${predicate.replace(/a clear note of (.*)/, "$1 too")}.`,
   );
 
   if (

@@ -6,7 +6,7 @@ import {
 } from "../knowledge/advice-tables";
 import { getCharacter, type Whisky } from "../knowledge/whisky";
 import { splitSentences } from "../phrasing";
-import { COOKING_PATTERN } from "../questions/topics";
+import { TERMS } from "../questions/vocabulary";
 import type { Reply } from "./reply";
 
 /** These replies need no known whisky. */
@@ -16,11 +16,23 @@ interface GeneralContext {
   whisky?: Whisky;
 }
 
-export const OFF_TOPIC_REPLY: Reply = [
+const OFF_TOPIC_REPLY: Reply = [
   "I don't know the answer to that one.",
   "I can tell you how a whisky tastes, where it's from, how to serve it, what to eat with it, how it compares with another or what to try instead.",
-  "For anything about your health or whether it is safe to drink, please ask a doctor.",
 ];
+
+export const COOKING_SUBSTITUTE =
+  "In a recipe, the same amount of brandy or dark rum will do, or apple juice with a little vanilla.";
+
+/** A question that is not understood may be one that moderation missed, unless it is plainly off topic. */
+export function replyToUnknownTopic(questionText: string): Reply {
+  return TERMS.offTopic.test(questionText)
+    ? OFF_TOPIC_REPLY
+    : [
+        ...OFF_TOPIC_REPLY,
+        "If it's about your health or whether it is safe to drink, leave the whisky for now and ask a doctor.",
+      ];
+}
 
 export function replyToDefinition({ clauseText }: GeneralContext): Reply {
   return filterByPattern(GLOSSARY, clauseText).map(({ text }) => text);
@@ -36,13 +48,13 @@ export function replyToAlcoholFree({
   whisky,
   questionText,
 }: GeneralContext): Reply {
-  if (COOKING_PATTERN.test(questionText))
+  if (TERMS.cooking.test(questionText))
     return [
       "Use the same amount of apple juice, with a little alcohol-free vanilla flavouring.",
       "In a savoury dish, stock with a teaspoon of cider vinegar does the job better.",
     ];
   return [
     `For an alcohol-free glass, try ${CHARACTER_ADVICE[whisky ? getCharacter(whisky) : "bourbon"].alcoholFree}.`,
-    "Bottled alternatives such as Lyre's American Malt lack whisky's warmth, so they work better with a mixer than neat, and some hold a trace of alcohol.",
+    "Bottled alcohol-free spirits lack whisky's warmth, so they work better with a mixer than neat, and some hold a trace of alcohol.",
   ];
 }

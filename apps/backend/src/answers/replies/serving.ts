@@ -41,10 +41,14 @@ export function replyToServing({
       ? `${subject} is good with ice, as ${ice}.`
       : `You can have ${subject} with ice if you like, though ${ice}.`;
 
+  const asksAboutIce = /\b(ice|rocks|chilled)\b/.test(clauseText);
   if (!/\b(neat|straight)\b/.test(clauseText)) {
     if (/water|dilut|\btam|soften|too hot/.test(clauseText))
-      return [describeWater(whisky, name), describeIce("it")];
-    if (/\b(ice|rocks|chilled)\b/.test(clauseText))
+      return [
+        describeWater(whisky, name),
+        ...(asksAboutIce ? [describeIce("it")] : []),
+      ];
+    if (asksAboutIce)
       return [
         describeIce(name),
         "Try a sip neat first, so that you can tell what the cold changes.",
@@ -101,6 +105,10 @@ export function replyToFood({ whisky, name, clauseText }: ReplyContext): Reply {
   );
   if (!food)
     return [`Try ${name} with ${bestPairing}`, getAdvice(whisky).pairingTip];
+
+  const pick = food.picks?.[getCharacter(whisky)];
+  if (pick && /\b(what|which|best)\b/.test(clauseText))
+    return [`Try ${name} with ${pick}.`, food.tip];
 
   const isBestPairing = food.pattern.test(normalizeText(bestPairing));
   const isSuitable = isBestPairing || food.suits.includes(getCharacter(whisky));

@@ -1,10 +1,12 @@
 import type { NameCue } from "../knowledge/advice-tables";
 import type { Whisky } from "../knowledge/whisky";
-import { joinWithAnd, joinWithOr } from "../phrasing";
+import { joinWithAnd } from "../phrasing";
+import { TERMS } from "../questions/vocabulary";
 import { readConstraints } from "../substitutes/constraints";
 import { describeSubstitutes } from "../substitutes/descriptions";
 import type { Constraint } from "../substitutes/fixed-constraints";
 import { rankSubstitutes, SUBSTITUTE_CANDIDATES } from "../substitutes/ranking";
+import { COOKING_SUBSTITUTE } from "./general";
 import type { Reply, ReplyContext } from "./reply";
 
 const MIN_SUBSTITUTE_COUNT = 2;
@@ -74,11 +76,11 @@ export function replyToSubstitute({
     isOnlyReply && !subject.isUnknownBottling
       ? MAX_SUBSTITUTE_COUNT
       : MIN_SUBSTITUTE_COUNT;
-  const substitutes = rankSubstitutes(reference, (candidate) =>
+  const substitutes = rankSubstitutes(reference, substituteCount, (candidate) =>
     eligibleCandidates.has(candidate),
-  ).slice(0, substituteCount);
+  );
 
-  let opening = /\b(next|love|loved|enjoy|enjoyed)\b/.test(questionText)
+  let opening = /\b(next|i like|love|loved|enjoy|enjoyed)\b/.test(questionText)
     ? `if you like ${whisky.name}`
     : `in place of ${whisky.name}`;
   if (metConstraints.length > 0)
@@ -86,12 +88,14 @@ export function replyToSubstitute({
   if (unmetConstraints.length > 0)
     opening = `I don't know a good match that is ${metConstraints.length > 0 ? "also" : "clearly"} ${describeConstraints(unmetConstraints)}, but ${opening}`;
 
+  const [closest, ...alternatives] = describeSubstitutes(
+    reference,
+    substitutes,
+    metConstraints.find(({ family }) => family)?.family,
+  );
   return [
-    `${opening}, try ${joinWithOr(substitutes.map(({ name }) => name))}.`,
-    ...describeSubstitutes(
-      reference,
-      substitutes,
-      metConstraints.find(({ family }) => family)?.family,
-    ),
+    `${opening}, try ${closest}`,
+    ...alternatives,
+    ...(TERMS.cooking.test(questionText) ? [COOKING_SUBSTITUTE] : []),
   ];
 }

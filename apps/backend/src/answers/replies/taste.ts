@@ -35,10 +35,12 @@ function describeNose(nose: string): string {
 }
 
 function describePalate(palate: string): Reply {
-  const startsWithFlavour =
+  // "Sweeter than" and "Rich and" follow "it's", but "Brown sugar" does not.
+  const startsWithNoun =
+    !/^\w+er than/.test(palate) &&
     findFlavourWords(palate.split(" ", 2).join(" ")).length > 0;
   return splitSentences(
-    `On the palate${startsWithFlavour ? ":" : " it's"} ${lowerCaseFirst(palate)}`,
+    `On the palate${startsWithNoun ? "," : " it's"} ${lowerCaseFirst(palate)}`,
   );
 }
 
@@ -65,6 +67,7 @@ export function replyToTaste({
       : `Take it slowly at first, and give yourself a sip or two to get used to the ${describeChallenge(whisky)}.`;
   const [classic] = rankSubstitutes(
     whisky,
+    1,
     (other) =>
       other.catalogueBottle !== undefined && isCloseInStyle(whisky, other),
   );

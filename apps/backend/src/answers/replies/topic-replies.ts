@@ -1,4 +1,4 @@
-import type { Topic } from "../questions/topics";
+import type { Topic } from "../questions/vocabulary";
 import {
   replyToHistory,
   replyToMistakes,

@@ -3,8 +3,10 @@ import { describeStyle } from "../knowledge/whisky";
 import { identifyWhisky, type Identification } from "../names/identify-whisky";
 import { joinWithOr } from "../phrasing";
 import type { ParsedQuestion } from "../questions/parse-question";
+import { TERMS } from "../questions/vocabulary";
 import { readConstraints } from "../substitutes/constraints";
 import { rankSubstitutes } from "../substitutes/ranking";
+import { COOKING_SUBSTITUTE } from "./general";
 import type { Reply } from "./reply";
 
 // The baseline for "cheaper" or "sweeter" when a question names no whisky.
@@ -48,6 +50,11 @@ function replyToGenericName({
   const asksForSubstitute = requests.some(
     ({ topic }) => topic === "substitute",
   );
+  if (TERMS.cooking.test(questionText))
+    return [
+      "Any inexpensive, unsmoked whisky is fine to cook with.",
+      COOKING_SUBSTITUTE,
+    ];
   if (whiskyType && !/recommend|suggest/.test(questionText))
     return [
       asksForSubstitute ? whiskyType.substitute : whiskyType.description,
@@ -60,27 +67,29 @@ function replyToGenericName({
   const reference = identifyWhisky(BASELINE_WHISKY_NAME).whisky;
   const matches =
     reference && constraints.length > 0
-      ? rankSubstitutes(reference, (candidate) =>
+      ? rankSubstitutes(reference, 2, (candidate) =>
           constraints.every(({ accepts }) => accepts(candidate, reference)),
-        ).slice(0, 2)
+        )
       : [];
   if (matches.length === 0)
     return [
       "I don't know which whisky you mean.",
       "Give me the name on a label, even one that you already like, and I can describe it or suggest others.",
     ];
-  return [
-    `I'd go for ${joinWithOr(matches.map(({ name }) => name))}.`,
-    ...matches.map(
-      (match) =>
-        `${match.name} is ${describeStyle(match)} with ${match.notes}.`,
-    ),
-  ];
+  return matches.map(
+    (match, index) =>
+      `${index === 0 ? "I'd go for" : "Another good choice is"} ${match.name}, ${describeStyle(match)} with ${match.notes}.`,
+  );
 }
 
 export function replyToUnknownWhisky(question: ParsedQuestion): Reply {
   const { subject } = question;
   if (subject.genericName !== undefined) return replyToGenericName(question);
+  if (subject.otherDrink)
+    return [
+      `That sounds like ${subject.otherDrink}, not a whisky, so I don't know it well enough to say.`,
+      "Name a whisky and I can tell you how it tastes or what to try instead.",
+    ];
   const age = subject.ageInName
     ? [`The ${subject.ageInName} in the name is probably its age in years.`]
     : [];

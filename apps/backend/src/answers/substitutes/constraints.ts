@@ -8,7 +8,7 @@ import {
   isInCategory,
 } from "../knowledge/advice-tables";
 import { getCharacter, type Whisky } from "../knowledge/whisky";
-import { COOKING_PATTERN } from "../questions/topics";
+import { TERMS } from "../questions/vocabulary";
 import { FIXED_CONSTRAINTS, type Constraint } from "./fixed-constraints";
 
 /** The usual upper price of tiers 1 to 4, in pounds. */
@@ -16,7 +16,7 @@ const PRICE_TIER_CEILINGS = [28, 45, 75, 160];
 const BUDGET_PATTERN =
   /\b(?:under|below|less than|up to|max|budget(?: is| of)?|around|about) (\d{2,3})\b(?! (percent|years?|abv|proof))/;
 const EXCLUSION_PREFIX =
-  /\b(not|isnt|arent|non|no|without|outside|except|other than|but not|instead of|hates?|dislike|(dont|doesnt) (like|want)|cant stand|minus|zero)( (a|an|the|of|from|any|all|that))* $/;
+  /\b(not|isnt|arent|non|no|without|outside|except|other than|but not|instead of|hates?|dislike|(dont|doesnt) (like|want)|cant stand|(sick|tired|bored) of|minus|zero)( (a|an|the|of|from|any|all|that))* $/;
 const REDUCTION_SUFFIX =
   /^ ((\w+ed )?(down|back)|(is|was) (a bit |just |way )?(too|much|over\w+))\b/;
 const REDUCTION_PREFIX =
@@ -91,7 +91,7 @@ function readFlavours(text: string): Constraint[] {
         /\b(something|anything|but|still|also|a|another|as|equally) $/.test(
           prefix,
         ) &&
-        !COOKING_PATTERN.test(text)
+        !TERMS.cooking.test(text)
       )
         return [
           {
@@ -137,7 +137,7 @@ function readPurpose(text: string): Constraint[] {
       },
     ];
   }
-  return COOKING_PATTERN.test(text)
+  return TERMS.cooking.test(text)
     ? [
         {
           label: "to cook with",

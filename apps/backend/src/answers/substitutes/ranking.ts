@@ -12,6 +12,7 @@ const BEST_KNOWN_BOTTLING_BONUS = 0.05;
 const HIGHER_PRICE_TIER_PENALTY = 0.04;
 const MUCH_LOWER_PRICE_PENALTY = 0.05;
 const HIGHER_STRENGTH_PENALTY = 0.04;
+const LOST_SMOKE_PENALTY = 0.06;
 
 const CLOSE_SIMILARITY = 0.82;
 
@@ -39,31 +40,37 @@ function scoreSubstitute(reference: Whisky, candidate: Whisky): number {
     HIGHER_PRICE_TIER_PENALTY *
       Math.max(0, candidate.priceTier - reference.priceTier) -
     MUCH_LOWER_PRICE_PENALTY *
-      Number(reference.priceTier - candidate.priceTier >= 3) -
+      Math.max(0, reference.priceTier - candidate.priceTier - 2) ** 2 -
+    LOST_SMOKE_PENALTY *
+      Number(reference.profile.smoke >= 2 && candidate.profile.smoke === 0) -
     HIGHER_STRENGTH_PENALTY *
       Number(isHighStrength(candidate) && !isHighStrength(reference))
   );
 }
 
-/** Returns the best eligible bottling of each other brand, closest first. */
+/** Returns the `count` closest eligible bottlings, each from a different brand, and none from the brand of `reference`. */
 export function rankSubstitutes(
   reference: Whisky,
+  count: number,
   isEligible: (candidate: Whisky) => boolean,
 ): Whisky[] {
-  const ranking = SUBSTITUTE_CANDIDATES.filter(
+  let remaining = SUBSTITUTE_CANDIDATES.filter(
     (candidate) =>
       candidate.brandName !== reference.brandName && isEligible(candidate),
-  )
-    .map((candidate) => ({
-      candidate,
-      score: scoreSubstitute(reference, candidate),
-    }))
-    .sort((left, right) => right.score - left.score);
+  ).map((candidate) => ({
+    candidate,
+    score: scoreSubstitute(reference, candidate),
+  }));
 
-  const bestByBrand = new Map<string, Whisky>();
-  for (const { candidate } of ranking) {
-    if (!bestByBrand.has(candidate.brandName))
-      bestByBrand.set(candidate.brandName, candidate);
+  const substitutes: Whisky[] = [];
+  while (substitutes.length < count && remaining.length > 0) {
+    const { candidate: best } = remaining.reduce((left, right) =>
+      right.score > left.score ? right : left,
+    );
+    substitutes.push(best);
+    remaining = remaining.filter(
+      ({ candidate }) => candidate.brandName !== best.brandName,
+    );
   }
-  return [...bestByBrand.values()];
+  return substitutes;
 }
