@@ -1,0 +1,80 @@
+import AxeBuilder from "@axe-core/playwright";
+import { buildEntry } from "@valinch/collection/test-builders";
+import { expect, test } from "./support/fixtures";
+import { openScreen, SCREENS } from "./support/screens";
+import { findClippedTexts, scaleText } from "./support/text-layout";
+
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+for (const screen of SCREENS) {
+  test(`${screen.name} has no WCAG 2.2 AA violation in either theme`, async ({
+    app,
+    page,
+  }) => {
+    await openScreen(app, page, screen);
+    for (const colorScheme of ["light", "dark"]) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(WCAG_TAGS)
+        .analyze();
+      expect(
+        violations.flatMap(({ id, nodes }) =>
+          nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`),
+        ),
+      ).toEqual([]);
+    }
+  });
+
+  test(`${screen.name} clips no text at twice the size on a small phone`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openScreen(app, page, screen);
+    await scaleText(page, 2);
+    await expect.poll(() => findClippedTexts(page)).toEqual([]);
+  });
+}
+
+test.describe("by keyboard", () => {
+  const entry = buildEntry({ status: "open", fillLevel: 60 });
+
+  test("the fill level responds to arrow keys", async ({ app }) => {
+    await app.launch({ entries: [entry] }, `/entries/${entry.id}`);
+    await app.findByRole("slider", "Fill level").press("ArrowLeft");
+    await expect
+      .poll(async () => (await app.readStoredState()).entries[0].fillLevel)
+      .toBe(55);
+  });
+
+  test("the rating slider responds to End", async ({ app }) => {
+    await app.launch({ entries: [entry] }, `/tastings/new?entryId=${entry.id}`);
+    await app.findByRole("slider", "Rating").press("End");
+    await expect(app.getField("Rating")).toHaveValue("100");
+  });
+
+  test("a chip responds to Space", async ({ app }) => {
+    await app.launch({ entries: [entry] });
+    await app.findByRole("radio", "Open, 1").press("Space");
+    await expect(app.findByRole("radio", "Open, 1")).toBeChecked();
+  });
+
+  for (const [overlay, path, buttonName] of [
+    ["sheet", "/", "Sort"],
+    ["dialog", "/settings", "Delete all data"],
+    ["calendar", "/entries/new", /^Purchase date/],
+  ]) {
+    test(`a ${overlay} takes the focus and returns it on Escape`, async ({
+      app,
+      page,
+    }) => {
+      await app.launch({ entries: [entry] }, path);
+      await app.findByRole("button", buttonName).press("Enter");
+      await expect(page.getByRole("dialog").locator(":focus")).toHaveCount(1);
+      await page.keyboard.press("Escape");
+      await expect(page.getByRole("dialog")).toHaveCount(0);
+      await expect(app.findByRole("button", buttonName)).toBeFocused();
+    });
+  }
+});
