@@ -27,8 +27,6 @@ function exportBundles(extraArgs: readonly string[]): void {
     "--output-dir",
     OUTPUT_DIRECTORY,
     "--source-maps",
-    // Metro's cache key omits EXPO_PUBLIC_* values, so a cached module keeps the previous guide URL.
-    "--clear",
     ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
     ...extraArgs,
   ]);

@@ -11,9 +11,10 @@ export default {
     scheme,
     version,
     userInterfaceStyle,
-    icon: "../assets/icon.png",
-    web: { ...web, favicon: "../assets/favicon.png" },
+    icon: "./assets/icon.png",
+    web: { ...web, favicon: "./assets/favicon.png" },
     experiments,
+    extra: { router: { sitemap: false } },
     platforms: ["ios", "android", "web"],
   },
 };

@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACE.md,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: "100%" },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
 import { CircleAlertIcon, InfoIcon, type IconComponent } from "@/lib/icons";
 import { RADIUS, SPACE } from "@/lib/theme/tokens";
@@ -16,11 +17,12 @@ interface NoticeProps {
 export function Notice({ text, icon, isError, action }: NoticeProps) {
   const styles = useStyles();
   const colors = useColors();
+  useAnnouncement(isError ? text : undefined);
   const color = isError ? colors.onErrorContainer : colors.onSurfaceVariant;
   return (
     <View
       role={isError ? "alert" : undefined}
-      aria-live="polite"
+
       style={[styles.notice, isError && styles.error]}
     >
       <Glyph

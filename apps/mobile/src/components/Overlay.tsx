@@ -1,6 +1,8 @@
-import { useEffect, type ReactNode } from "react";
+import { use, useEffect, type ReactNode } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { OverlayCountContext } from "./OverlayHost";
 
 export interface OverlayProps {
   label: string;
@@ -10,7 +12,13 @@ export interface OverlayProps {
 
 /** The layer above a screen for a sheet or dialog. Android's Back and VoiceOver's escape gesture close it. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
-  useEffect(() => Keyboard.dismiss(), []);
+  const setOverlayCount = use(OverlayCountContext);
+  useAnnouncement(label);
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOverlayCount?.((count) => count + 1);
+    return () => setOverlayCount?.((count) => count - 1);
+  }, [setOverlayCount]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
@@ -26,9 +34,8 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     <Portal>
       <View
         role="dialog"
-        aria-modal
         aria-label={label}
-        aria-live="polite"
+
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >

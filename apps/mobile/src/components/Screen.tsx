@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
-import { Portal } from "react-native-paper";
+import { useEffect, type ReactNode } from "react";
+import { hideActionToast } from "@/lib/feedback";
 import { BLURRED_SCREEN_STYLE } from "@/lib/screen-presentation";
+import { OverlayHost } from "./OverlayHost";
 import { ScreenFrame } from "./ScreenFrame";
-import { ToastHost } from "./shell/ToastHost";
 
 interface ScreenProps {
   hasGradient?: boolean;
@@ -21,14 +21,12 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-/** A native modal covers the root's sheets, dialogs and toasts, so it hosts its own. */
+/** A native modal covers the root's sheets and dialogs, so it hosts its own. */
 export function ModalScreen(props: ScreenProps) {
+  useEffect(() => hideActionToast(), []);
   return (
-    <>
-      <Portal.Host>
-        <Screen {...props} />
-      </Portal.Host>
-      <ToastHost />
-    </>
+    <OverlayHost>
+      <Screen {...props} />
+    </OverlayHost>
   );
 }

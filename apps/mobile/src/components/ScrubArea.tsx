@@ -34,7 +34,8 @@ export function ScrubArea({
       accessible
 
       tabIndex={0}
-      role="slider"
+      // React Native maps this role to a VoiceOver trait, but not `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={maxValue}

@@ -10,7 +10,7 @@ export const ratingPlotModule = createLazyModule(
   () => import("./chart/RatingPlot"),
 );
 export const calendarModule = createLazyModule(
-  () => import("./form/CalendarModal"),
+  () => import("./form/CalendarDialog"),
 );
 
 function* loadModules() {

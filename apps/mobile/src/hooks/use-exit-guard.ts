@@ -5,7 +5,7 @@ import {
 } from "expo-router/react-navigation";
 import { useEffect, useRef, useState } from "react";
 import { goBack } from "@/lib/navigation";
-import { addUnloadGuard } from "@/lib/unload-guard";
+import { addBrowserExitGuard } from "@/lib/browser-exit-guard";
 
 export type ExitGuard = ReturnType<typeof useExitGuard>;
 
@@ -15,17 +15,16 @@ export function useExitGuard(hasUnsavedChanges: boolean) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  const onClosedRef = useRef<(() => void) | null>(null);
+  const isExitAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (onClosedRef.current) navigation.dispatch(data.action);
+    if (isExitAllowedRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });
   useEffect(
-    () => (hasUnsavedChanges ? addUnloadGuard() : undefined),
+    () => (hasUnsavedChanges ? addBrowserExitGuard(goBack) : undefined),
     [hasUnsavedChanges],
   );
-  useEffect(() => () => onClosedRef.current?.(), []);
 
   return {
     isPrompting: blockedAction !== null,
@@ -34,9 +33,9 @@ export function useExitGuard(hasUnsavedChanges: boolean) {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
     },
-    /** Leaves without asking. `onClosed` runs after the unmount, so its toast outlives this modal's toast host. */
-    exitScreen: (onClosed: () => void, navigate: () => void = goBack) => {
-      onClosedRef.current = onClosed;
+    /** Leaves without asking. */
+    exitScreen: (navigate: () => void = goBack) => {
+      isExitAllowedRef.current = true;
       navigate();
     },
   };

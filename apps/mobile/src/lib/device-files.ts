@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 export interface TextFile {
   name: string;
@@ -41,9 +42,17 @@ export async function shareTextFile({
 /** Resolves with null when the user cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
   deleteCacheDirectory(PICKER_DIRECTORY_NAME);
-  const asset = (await getDocumentAsync()).assets?.[0];
+  // iOS always makes a temporary copy. Moving that one leaves no second copy behind.
+  const isIos = Platform.OS === "ios";
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: !isIos }))
+    .assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
+  if (isIos) {
+    const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+    directory.create();
+    await file.move(directory);
+  }
   return {
     name: asset.name,
     byteLength: file.size,

@@ -16,17 +16,12 @@ import {
 
 const entry = buildEntry();
 
-test.failing(
-  "a dialog hides the screen behind it from screen readers",
-  async () => {
-    await openEntryEditor(entry);
-    await pressButton("Delete bottle");
-    await findHeading("Delete this bottle?");
-    expect(
-      screen.queryByRole("button", { name: "Save" }),
-    ).not.toBeOnTheScreen();
-  },
-);
+test("a dialog hides the screen behind it from screen readers", async () => {
+  await openEntryEditor(entry);
+  await pressButton("Delete bottle");
+  await findHeading("Delete this bottle?");
+  expect(screen.queryByRole("button", { name: "Save" })).not.toBeOnTheScreen();
+});
 
 describeOnPlatform("ios", () => {
   function isAboveRootView({ type, props, parent }) {
@@ -37,22 +32,19 @@ describeOnPlatform("ios", () => {
     );
   }
 
-  test.failing(
-    "an error shows above a modal that outlasts an earlier toast",
-    async () => {
-      const app = await startNewEntry("Càrn Mòr");
-      await pressButton("Save");
-      await pressButton("Add bottle");
-      await advanceTime(10_000);
-      await typeText("Name", "Éiregold");
-      app.keyValueStore.setFault("write");
-      await pressButton("Save");
-      const toast = await screen.findByText(/^That could not be saved/);
-      expect(isAboveRootView(toast)).toBe(true);
-    },
-  );
+  test("an error shows above a modal that outlasts an earlier toast", async () => {
+    const app = await startNewEntry("Càrn Mòr");
+    await pressButton("Save");
+    await pressButton("Add bottle");
+    await advanceTime(10_000);
+    await typeText("Name", "Éiregold");
+    app.keyValueStore.setFault("write");
+    await pressButton("Save");
+    const toast = await screen.findByText(/^That could not be saved/);
+    expect(isAboveRootView(toast)).toBe(true);
+  });
 
-  test.failing("the fill slider has VoiceOver's adjustable trait", async () => {
+  test("the fill slider has VoiceOver's adjustable trait", async () => {
     await openEntryEditor(entry);
     await pressControl("radio", "Open");
     const { props } = await screen.findByLabelText("Fill level");

@@ -87,7 +87,7 @@ describe("import", () => {
     ).toBeOnTheScreen();
   });
 
-  test.failing("a double tap on Choose a file shows no error", async () => {
+  test("a double tap on Choose a file shows no error", async () => {
     await renderApp("/import");
     keepPickerOpen();
     await pressButtonTwice("Choose a file");

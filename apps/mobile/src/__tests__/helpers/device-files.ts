@@ -3,14 +3,20 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-/** Makes the next pick return a copy in the cache, as the system picker does. */
+/** Makes the next pick return a copy of the file, as the system picker does. */
 export function stagePickedFile(name, content) {
-  jest.mocked(getDocumentAsync).mockImplementation(async () => {
-    const file = new File(Paths.cache, "DocumentPicker", name);
-    file.create({ intermediates: true });
-    file.write(content);
-    return { canceled: false, assets: [{ name, uri: file.uri }] };
-  });
+  jest
+    .mocked(getDocumentAsync)
+    .mockImplementation(async ({ copyToCacheDirectory }) => {
+      const file = new File(
+        Paths.cache,
+        copyToCacheDirectory ? "DocumentPicker" : "Inbox",
+        name,
+      );
+      file.create({ intermediates: true });
+      file.write(content);
+      return { canceled: false, assets: [{ name, uri: file.uri }] };
+    });
 }
 
 /** Both platforms reject a second pick while the picker is open. */

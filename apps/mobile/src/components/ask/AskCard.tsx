@@ -1,6 +1,8 @@
 import type { GuideAsk } from "@valinch/collection/guide-ask";
 import { toLocalDate } from "@valinch/collection/local-date";
+import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useToday } from "@/hooks/use-clock";
 import { useColors } from "@/hooks/use-colors";
 import { formatDate } from "@/lib/format-date";
@@ -29,6 +31,14 @@ export function AskCard({ ask, onRetry, onDelete }: AskCardProps) {
   const colors = useColors();
   const today = useToday();
   const askedOn = toLocalDate(new Date(ask.askedAt));
+  const failureText = `${FAILURE_TEXTS.get(ask.errorCode) ?? "The guide could not answer just now."} Not counted.`;
+  const [askOnMount] = useState(ask);
+  useAnnouncement(
+    ask === askOnMount || ask.state === "pending"
+      ? undefined
+      : (ask.answer ?? failureText),
+  );
+
   return (
     <Panel>
       <View style={styles.row}>
@@ -52,7 +62,7 @@ export function AskCard({ ask, onRetry, onDelete }: AskCardProps) {
           </View>
         )}
       </View>
-      <View aria-live="polite" style={styles.row}>
+      <View role="status" style={styles.row}>
         {ask.state === "pending" && (
           <>
             <ActivityIndicator aria-hidden color={colors.primary} />
@@ -69,7 +79,7 @@ export function AskCard({ ask, onRetry, onDelete }: AskCardProps) {
         {ask.state === "failed" && (
           <>
             <AppText variant="secondary" tone="error" style={styles.text}>
-              {`${FAILURE_TEXTS.get(ask.errorCode) ?? "The guide could not answer just now."} Not counted.`}
+              {failureText}
             </AppText>
             <TextAction label="Retry" onPress={onRetry} />
           </>

@@ -49,5 +49,5 @@ export function ComparisonTable({ title, sides, rows }: ComparisonTableProps) {
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   cells: { flexDirection: "row", gap: SPACE.lg },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
 });

@@ -24,6 +24,8 @@ export type AddEntryParams = {
   next?: "tasting";
 };
 
+const SAVED_MESSAGE = "Bottle saved";
+
 export function AddEntryScreen({ copyOf, name = "", next }: AddEntryParams) {
   const { filters } = useRuntime();
   const runOperation = useOperation();
@@ -33,33 +35,20 @@ export function AddEntryScreen({ copyOf, name = "", next }: AddEntryParams) {
     ? createDraftFromEntry(original)
     : { ...createBlankDraft(currency), name };
 
-  const { form, controls } = useEntryForm(
-    initialDraft,
-    async (draft, exitScreen) => {
-      const result = await runOperation(addEntry(draft));
-      if (!result.ok) return false;
-      const { id, status } = result.value;
-      clearFiltersHiding(filters, status);
-      if (next === "tasting") {
-        exitScreen(
-          () => showSuccess("Bottle saved"),
-          () =>
-            router.replace({
-              pathname: "/tastings/new",
-              params: { entryId: id },
-            }),
-        );
-      } else {
-        exitScreen(() =>
-          showSuccess("Bottle saved", {
-            label: "View",
-            onPress: () => openEntry(id),
-          }),
-        );
-      }
-      return true;
-    },
-  );
+  const { form, controls } = useEntryForm(initialDraft, async (draft) => {
+    const result = await runOperation(addEntry(draft));
+    if (!result.ok) return null;
+    const { id, status } = result.value;
+    clearFiltersHiding(filters, status);
+    const openTastingForm = () =>
+      router.replace({ pathname: "/tastings/new", params: { entryId: id } });
+    return next === "tasting"
+      ? { message: SAVED_MESSAGE, navigate: openTastingForm }
+      : {
+          message: SAVED_MESSAGE,
+          action: { label: "View", onPress: () => openEntry(id) },
+        };
+  });
 
   return (
     <FormScreen

@@ -17,12 +17,11 @@ export function EditEntryScreen({ entry }: { entry: ShelfEntry }) {
     (state) => getEntryTastings(state.tastings, entry.id).length,
   );
 
-  const { form, controls } = useEntryForm(entry, async (draft, exitScreen) => {
+  const { form, controls } = useEntryForm(entry, async (draft) => {
     const result = await runOperation(
       updateEntry(entry.id, getChangedFields<EntryDraft>(entry, draft)),
     );
-    if (result.ok) exitScreen(() => showSuccess("Bottle saved"));
-    return result.ok;
+    return result.ok ? { message: "Bottle saved" } : null;
   });
 
   return (

@@ -41,7 +41,7 @@ export function DateInput({
         onClear={onClear}
       />
       {isOpen && calendar && (
-        <calendar.CalendarModal
+        <calendar.CalendarDialog
           label={label}
           value={value}
           today={today}

@@ -27,8 +27,9 @@ export function DeleteAction({
   async function confirmDelete(): Promise<void> {
     setIsPrompting(false);
     const result = await runOperation(operation);
-    if (result.ok)
-      exitGuard.exitScreen(() => showSuccess(`${subject} deleted`));
+    if (!result.ok) return;
+    showSuccess(`${subject} deleted`);
+    exitGuard.exitScreen();
   }
 
   return (

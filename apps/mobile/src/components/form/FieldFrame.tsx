@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { createThemedStyles } from "@/hooks/use-colors";
 import { RADIUS, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "../AppText";
@@ -15,11 +16,12 @@ export interface FieldFrameProps {
 
 export function FieldError({ message }: { message?: string }) {
   const styles = useStyles();
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <AppText
       role="alert"
-      aria-live="polite"
+
       variant="secondary"
       tone="error"
       style={styles.errorText}

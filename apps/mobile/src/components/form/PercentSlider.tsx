@@ -25,7 +25,8 @@ export function stepPercent(
   restingValue: number,
   delta: number,
 ): number {
-  return value === null ? restingValue : clamp(value + delta, 0, MAX_VALUE);
+  if (value === null && Number.isFinite(delta)) return restingValue;
+  return clamp((value ?? restingValue) + delta, 0, MAX_VALUE);
 }
 
 export function PercentSlider({

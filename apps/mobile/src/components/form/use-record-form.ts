@@ -8,7 +8,7 @@ import type { ValidationResult } from "@valinch/collection/validation";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { useExitGuard, type ExitGuard } from "@/hooks/use-exit-guard";
-import { showError } from "@/lib/feedback";
+import { showError, showSuccess, type ToastAction } from "@/lib/feedback";
 import { BoundDate, BoundText } from "./BoundFields";
 import { fieldContext, formContext } from "./form-contexts";
 
@@ -18,11 +18,17 @@ export interface FormControls {
   submit: () => Promise<void>;
 }
 
-/** Resolves with whether the record was saved. */
+interface SaveConfirmation {
+  message: string;
+  action?: ToastAction;
+  /** Defaults to going back. */
+  navigate?: () => void;
+}
+
+/** Resolves with null when the record was not saved. */
 export type SaveRecord<Draft> = (
   draft: Draft,
-  exitScreen: ExitGuard["exitScreen"],
-) => Promise<boolean>;
+) => Promise<SaveConfirmation | null>;
 
 interface RecordFormOptions<Values, Draft> {
   initialValues: Values;
@@ -64,10 +70,18 @@ export function useRecordForm<Values extends object, Draft>({
   );
   const exitGuard = useExitGuard(hasChanges);
 
+  async function saveAndExit(draft: Draft): Promise<boolean> {
+    const confirmation = await save(draft);
+    if (!confirmation) return false;
+    showSuccess(confirmation.message, confirmation.action);
+    exitGuard.exitScreen(confirmation.navigate);
+    return true;
+  }
+
   async function validateAndSave(): Promise<boolean> {
     await form.handleSubmit();
     const parsed = parse(form.state.values);
-    if (parsed.ok) return save(parsed.value, exitGuard.exitScreen);
+    if (parsed.ok) return saveAndExit(parsed.value);
 
     const invalidInput = [...inputs].find(
       ([name]) => name in parsed.error,

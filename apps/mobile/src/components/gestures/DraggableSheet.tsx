@@ -16,12 +16,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "@/hooks/use-colors";
-import { XIcon } from "@/lib/icons";
 import { CONTENT_MAX_WIDTH, RADIUS, SPACE } from "@/lib/theme/tokens";
-import { AppText } from "../AppText";
 import { Backdrop } from "../Backdrop";
-import { IconAction } from "../IconAction";
 import { Overlay } from "../Overlay";
+import { OverlayHeader } from "../OverlayHeader";
 
 export interface SheetProps {
   title: string;
@@ -89,22 +87,7 @@ export function DraggableSheet({ title, onClosed, children }: SheetProps) {
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
         >
           <View style={styles.header}>
-            <View style={styles.titleRow}>
-              <AppText
-                role="heading"
-                variant="heading"
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              <IconAction
-                icon={XIcon}
-                label="Close"
-                variant="subtle"
-                onPress={closeSheet}
-              />
-            </View>
+            <OverlayHeader title={title} onClose={closeSheet} />
           </View>
           <View style={isClosing && styles.inert}>{children(closeSheet)}</View>
         </BottomSheetScrollView>
@@ -128,13 +111,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   header: { backgroundColor: colors.surface },
-  titleRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.xs,
-    paddingBottom: SPACE.xs,
-  },
-  title: { flex: 1 },
   inert: { pointerEvents: "box-only" },
 }));

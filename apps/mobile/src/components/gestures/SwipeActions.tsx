@@ -35,7 +35,12 @@ export function SwipeActions({
   // The list reuses this row for other entries, which must not inherit its offset.
   useEffect(() => {
     const swipeable = swipeableRef.current;
-    return isRevealed ? () => swipeable?.reset() : undefined;
+    if (!isRevealed) return;
+    return () => {
+      swipeable?.reset();
+      // reset() alone leaves the tap-to-close gesture enabled, which cancels presses on the row.
+      swipeable?.close();
+    };
   }, [isRevealed]);
 
   function renderAction(

@@ -1,5 +1,6 @@
 import { err } from "@valinch/collection/result";
 import { useState } from "react";
+import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { pickFile } from "@/lib/device-files";
 import {
   FileSpreadsheetIcon,
@@ -30,6 +31,7 @@ type ImportStep =
 
 export default function ImportFlow() {
   const [step, setStep] = useState<ImportStep>({ name: "choose" });
+  const { runTask } = useExclusiveTask<"pick">();
   const restart = () => setStep({ name: "choose" });
   const finish = (summary: ImportSummary) => setStep({ name: "done", summary });
 
@@ -100,7 +102,7 @@ export default function ImportFlow() {
             <ActionButton
               icon={UploadIcon}
               label="Choose a file"
-              onPress={chooseFile}
+              onPress={() => runTask("pick", chooseFile)}
             />
           </Footer>
         </>

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useDataExport } from "@/hooks/use-data-export";
-import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import {
   BottleWineIcon,
   DownloadIcon,
@@ -32,8 +31,8 @@ const SPREADSHEET_OPTIONS = [
 ] as const;
 
 export function DataSection() {
-  const { exportBackup, exportSpreadsheet } = useDataExport();
-  const { runningTask, runTask } = useExclusiveTask<"backup" | "spreadsheet">();
+  const { runningExport, exportBackup, exportSpreadsheet } = useDataExport();
+
   const [openOverlay, setOpenOverlay] = useState<
     "spreadsheet" | "delete" | null
   >(null);
@@ -50,13 +49,13 @@ export function DataSection() {
           icon={DownloadIcon}
           title="Export data"
           description="A full backup as a JSON file"
-          isBusy={runningTask === "backup"}
-          onPress={() => runTask("backup", exportBackup)}
+          isBusy={runningExport === "backup"}
+          onPress={exportBackup}
         />
         <MenuRow
           icon={FileSpreadsheetIcon}
           title="Export as spreadsheet"
-          isBusy={runningTask === "spreadsheet"}
+          isBusy={runningExport === "spreadsheet"}
           onPress={() => setOpenOverlay("spreadsheet")}
         />
         <MenuRow
@@ -77,9 +76,7 @@ export function DataSection() {
         <OptionSheet
           title="Export as spreadsheet"
           options={SPREADSHEET_OPTIONS}
-          onSelect={(table) =>
-            runTask("spreadsheet", () => exportSpreadsheet(table))
-          }
+          onSelect={exportSpreadsheet}
           onClosed={closeOverlay}
         />
       )}

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { createRuntime, RuntimeContext } from "@/contexts/runtime-context";
 import type { Services } from "@/lib/services";
 import { FONT_ASSETS } from "@/lib/theme/font-assets";
+import { OverlayHost } from "../OverlayHost";
 import { InputProviders } from "./InputProviders";
 import { RecoveryScreen } from "./RecoveryScreen";
 import { ThemeProviders } from "./ThemeProviders";
@@ -39,7 +40,7 @@ export function AppProviders({
       <InputProviders>
         <ThemeProviders>
           {loadStatus.code === "ready" ? (
-            children
+            <OverlayHost>{children}</OverlayHost>
           ) : (
             <RecoveryScreen failure={loadStatus} />
           )}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { View } from "react-native";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
@@ -8,6 +9,7 @@ import {
   NotebookPenIcon,
   SettingsIcon,
 } from "@/lib/icons";
+import { BLURRED_SCREEN_STYLE } from "@/lib/screen-presentation";
 import { CONTENT_COLUMN, RADIUS, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "../AppText";
 import { Glyph } from "../Glyph";
@@ -25,6 +27,7 @@ export const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const colors = useColors();
+  const isFocused = useIsFocused();
 
   function selectTab(routeName: string, isSelected: boolean): void {
     // The selected tab's stack pops to its first screen on this event, and its list scrolls to the top.
@@ -39,7 +42,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="navigation"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom },
+        !isFocused && BLURRED_SCREEN_STYLE,
+      ]}
     >
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => {

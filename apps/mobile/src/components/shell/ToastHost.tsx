@@ -1,5 +1,6 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -66,12 +67,19 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return (
+  const toast = (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={BOTTOM_CLEARANCE + insets.bottom}
     />
+  );
+  if (Platform.OS !== "ios") return toast;
+  // On iOS a native modal covers the root view, but not this overlay.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
   );
 }
 

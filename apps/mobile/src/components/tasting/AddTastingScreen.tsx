@@ -23,10 +23,9 @@ export function AddTastingScreen({ entry }: { entry: ShelfEntry }) {
     entry.status === "wishlist",
   );
 
-  const { form, controls } = useTastingForm(null, async (draft, exitScreen) => {
+  const { form, controls } = useTastingForm(null, async (draft) => {
     const result = await runOperation(addTasting(entry.id, draft));
-    if (result.ok) exitScreen(() => showSuccess("Tasting saved"));
-    return result.ok;
+    return result.ok ? { message: "Tasting saved" } : null;
   });
 
   function markAsOpen(): void {

@@ -21,19 +21,12 @@ export function EditTastingScreen({
   tasting: Tasting;
 }) {
   const runOperation = useOperation();
-  const { form, controls } = useTastingForm(
-    tasting,
-    async (draft, exitScreen) => {
-      const result = await runOperation(
-        updateTasting(
-          tasting.id,
-          getChangedFields<TastingDraft>(tasting, draft),
-        ),
-      );
-      if (result.ok) exitScreen(() => showSuccess("Tasting saved"));
-      return result.ok;
-    },
-  );
+  const { form, controls } = useTastingForm(tasting, async (draft) => {
+    const result = await runOperation(
+      updateTasting(tasting.id, getChangedFields<TastingDraft>(tasting, draft)),
+    );
+    return result.ok ? { message: "Tasting saved" } : null;
+  });
 
   return (
     <FormScreen title="Edit tasting" controls={controls}>

@@ -1,5 +1,0 @@
-export function addUnloadGuard(): () => void {
-  const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();
-  window.addEventListener("beforeunload", preventUnload);
-  return () => window.removeEventListener("beforeunload", preventUnload);
-}
