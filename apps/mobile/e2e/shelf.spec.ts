@@ -106,7 +106,10 @@ test("the list keeps its scroll position behind a detail screen", async ({
 }) => {
   await app.launch({ entries: buildEntries(200) });
   await app.entryRows.first().hover();
-  await page.mouse.wheel(0, 100_000);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(app.getText("Bottle 1")).toBeInViewport({ timeout: 500 });
+  }).toPass();
   await app.openEntry("Bottle 3");
   await app.press("Back");
   await expect(app.getText("Bottle 3")).toBeInViewport();

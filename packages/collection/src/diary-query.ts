@@ -1,11 +1,12 @@
-import {
-  createSearchKey,
-  matchesTokens,
-  tokenizeText,
-} from "@valinch/text/search-text";
+import { createSearchKey, tokenizeText } from "@valinch/text/search-text";
 import { getMonthKey } from "./local-date";
 import { memoizeByIdentity } from "./memoize";
-import { groupTastingsByEntry, sortTastingsNewestFirst } from "./record-index";
+import { memoizeByRecords } from "./memoize-records";
+import {
+  groupTastingsByEntry,
+  indexEntriesById,
+  sortTastingsNewestFirst,
+} from "./record-index";
 import type { ShelfEntry } from "./shelf-entry";
 import type { Tasting } from "./tasting";
 
@@ -31,6 +32,20 @@ export const getBottleSearchKey = memoizeByIdentity((entry: ShelfEntry) =>
   createSearchKey(entry.name, [entry.distillery, entry.region]),
 );
 
+/** Joins each tasting to its entry and search keys once, so that a keystroke needs no lookups. */
+export const buildDiaryIndex = memoizeByRecords((entries, tastings) => {
+  const entriesById = indexEntriesById(entries);
+  return sortTastingsNewestFirst(tastings).map((tasting) => {
+    const entry = entriesById.get(tasting.shelfEntryId);
+    return {
+      tasting,
+      entry,
+      bottleKey: entry ? getBottleSearchKey(entry) : "",
+      tastingKey: getTastingSearchKey(tasting),
+    };
+  });
+});
+
 /** Returns the matching tastings, newest first. Each token may match the tasting's text or its bottle. */
 export function queryDiary(
   entries: readonly ShelfEntry[],
@@ -41,43 +56,37 @@ export function queryDiary(
   const tokens = tokenizeText(query);
   if (tokens.length === 0 && region === null) return sortedTastings;
 
-  const unmatchedTokensByEntry = new Map<string, string[]>();
-  for (const entry of entries) {
-    if (region !== null && entry.region !== region) continue;
-    unmatchedTokensByEntry.set(
-      entry.id,
-      tokens.filter((token) => !getBottleSearchKey(entry).includes(token)),
-    );
+  const matches: Tasting[] = [];
+  for (const { tasting, entry, bottleKey, tastingKey } of buildDiaryIndex(
+    entries,
+    tastings,
+  )) {
+    let isMatch = region === null || entry?.region === region;
+    for (const token of tokens)
+      isMatch &&= bottleKey.includes(token) || tastingKey.includes(token);
+    if (isMatch) matches.push(tasting);
   }
-  return sortedTastings.filter((tasting) => {
-    const unmatchedTokens = unmatchedTokensByEntry.get(tasting.shelfEntryId);
-    if (!unmatchedTokens) return false;
-    return (
-      unmatchedTokens.length === 0 ||
-      matchesTokens(getTastingSearchKey(tasting), unmatchedTokens)
-    );
-  });
+  return matches;
 }
 
 /** Returns the regions that have tastings, the most tasted first. */
-export function listTastedRegions(
-  entries: readonly ShelfEntry[],
-  tastings: readonly Tasting[],
-): string[] {
-  const tastingsByEntry = groupTastingsByEntry(tastings);
-  const countsByRegion = new Map<string, number>();
-  for (const { id, region } of entries) {
-    const tastingCount = tastingsByEntry.get(id)?.length;
-    if (region !== null && tastingCount)
-      countsByRegion.set(
-        region,
-        (countsByRegion.get(region) ?? 0) + tastingCount,
-      );
-  }
-  return [...countsByRegion]
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-    .map(([region]) => region);
-}
+export const listTastedRegions = memoizeByRecords(
+  (entries, tastings): readonly string[] => {
+    const tastingsByEntry = groupTastingsByEntry(tastings);
+    const countsByRegion = new Map<string, number>();
+    for (const { id, region } of entries) {
+      const tastingCount = tastingsByEntry.get(id)?.length;
+      if (region !== null && tastingCount)
+        countsByRegion.set(
+          region,
+          (countsByRegion.get(region) ?? 0) + tastingCount,
+        );
+    }
+    return [...countsByRegion]
+      .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
+      .map(([region]) => region);
+  },
+);
 
 export const insertMonthHeadings = memoizeByIdentity(
   (sortedTastings: readonly Tasting[]): readonly DiaryItem[] => {

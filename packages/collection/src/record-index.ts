@@ -60,10 +60,5 @@ export function getLastRating(
   tastings: readonly Tasting[],
   entryId: string,
 ): number | null {
-  let newest: Tasting | undefined;
-  for (const tasting of groupTastingsByEntry(tastings).get(entryId) ??
-    NO_TASTINGS) {
-    if (!newest || compareNewestFirst(tasting, newest) <= 0) newest = tasting;
-  }
-  return newest?.rating ?? null;
+  return getEntryTastings(tastings, entryId)[0]?.rating ?? null;
 }

@@ -13,7 +13,7 @@ import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
 import { getBestKnownProfile } from "./entry-profile";
 import { listLikenesses, MIN_SIMILARITY } from "./likeness";
-import { memoizeByRecords } from "./memoize-records";
+import { memoizeByRecords } from "@valinch/collection/memoize-records";
 import { isOnShelf } from "./shelf-regions";
 
 export interface CloseEntry {

@@ -2,7 +2,7 @@ import { getAverageRating } from "@valinch/collection/ratings";
 import { groupTastingsByEntry } from "@valinch/collection/record-index";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
-import { memoizeByRecords } from "./memoize-records";
+import { memoizeByRecords } from "@valinch/collection/memoize-records";
 import { selectTop } from "./select-top";
 
 export interface RatingSummary {

@@ -51,10 +51,7 @@ export function OptionSheet<Value>({
                     <Glyph icon={CheckIcon} color={colors.primary} />
                   ) : null
                 }
-                onPress={() => {
-                  closeSheet();
-                  onSelect(value);
-                }}
+                onPress={() => closeSheet(() => onSelect(value))}
               />
             </View>
           ))}

@@ -1,5 +1,5 @@
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
-import { getLocales } from "expo-localization";
+import { getDeviceLocale } from "./device-locale";
 
 // Constructing an Intl.NumberFormat is a native call on Hermes.
 const formatters = new Map<string, Intl.NumberFormat>();
@@ -10,7 +10,7 @@ export function formatMoney(amount: number, currency: string): string {
   const cacheKey = `${currency}/${fractionDigits}`;
   let formatter = formatters.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
+    formatter = new Intl.NumberFormat(getDeviceLocale().languageTag, {
       style: "currency",
       currency,
       minimumFractionDigits: fractionDigits,

@@ -1,12 +1,15 @@
 import { findEntryBottle } from "@valinch/collection/catalogue-links";
 import type { CollectionRecords } from "@valinch/collection/collection-state";
 import {
+  buildDiaryIndex,
   getBottleSearchKey,
   getTastingSearchKey,
   insertMonthHeadings,
+  listTastedRegions,
 } from "@valinch/collection/diary-query";
 import { buildRatingSeries } from "@valinch/collection/ratings";
 import {
+  getEntryTastings,
   indexEntriesById,
   sortTastingsNewestFirst,
 } from "@valinch/collection/record-index";
@@ -16,6 +19,7 @@ import {
   sortByName,
 } from "@valinch/collection/shelf-query";
 import { getPalate } from "@valinch/insights/palate";
+import { listRatedEntries } from "@valinch/insights/rated-entries";
 import { listSpending } from "@valinch/insights/spending";
 import { readTastingFlavours } from "@valinch/insights/tasting-flavours";
 import { runWhenIdle } from "@/lib/idle-tasks";
@@ -40,15 +44,19 @@ function* fillCaches({ entries, tastings }: CollectionRecords) {
   yield indexEntriesById(entries);
   yield* computeInBatches(entries, getEntrySortKey);
   yield sortByName(entries);
+  yield* computeInBatches(entries, ({ id }) => getEntryTastings(tastings, id));
   yield sortTastingsNewestFirst(tastings);
+  yield listTastedRegions(entries, tastings);
   yield insertMonthHeadings(sortTastingsNewestFirst(tastings));
   yield buildRatingSeries(sortTastingsNewestFirst(tastings));
   yield* computeInBatches(entries, findEntryBottle);
   yield listSpending(entries);
   yield* computeInBatches(tastings, readTastingFlavours);
   yield getPalate(tastings);
+  yield listRatedEntries(entries, tastings);
   yield* computeInBatches(entries, getBottleSearchKey);
   yield* computeInBatches(tastings, getTastingSearchKey);
+  yield buildDiaryIndex(entries, tastings);
 }
 
 /** Computes search keys, sort orders and flavours in idle time. Returns the function that stops it. */

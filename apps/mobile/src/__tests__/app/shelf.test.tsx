@@ -54,10 +54,16 @@ describe("entry form", () => {
     const app = await startNewEntry("Càrn Mòr");
     await pressButton("Purchase date: Not set");
     // The calendar draws its months only after it has been measured.
-    for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.onLayout)) {
-      fireEvent(view, "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 358, height: 440 } } });
+    for (const view of screen.UNSAFE_root.findAll(
+      ({ type, props }) => type === "View" && props.onLayout,
+    )) {
+      fireEvent(view, "layout", {
+        nativeEvent: { layout: { x: 0, y: 0, width: 358, height: 440 } },
+      });
     }
-    fireEvent.press(await screen.findByTestId("react-native-paper-dates-day-2027-0-8"));
+    fireEvent.press(
+      await screen.findByTestId("react-native-paper-dates-day-2027-0-8"),
+    );
     await pressButton("Save");
     expect((await app.readStoredState()).entries).toMatchObject([
       { purchaseDate: TODAY },

@@ -29,6 +29,7 @@ export function CompareScreen({
     );
   }
 
+  const emptySide = left ? "right" : "left";
   const chosenEntry = left ?? right;
   return (
     <Screen>
@@ -39,9 +40,7 @@ export function CompareScreen({
         key={chosenEntry?.id}
         excludedEntryId={chosenEntry?.id}
         emptyMessage="A comparison needs two bottles on your shelf."
-        onPick={(entryId) =>
-          setEntryIds({ ...entryIds, [left ? "right" : "left"]: entryId })
-        }
+        onPick={(entryId) => setEntryIds({ ...entryIds, [emptySide]: entryId })}
       />
     </Screen>
   );

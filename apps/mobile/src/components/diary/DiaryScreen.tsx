@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useDiary } from "@/hooks/use-diary";
 import { useEntryActions } from "@/hooks/use-entry-actions";
 import { NotebookPenIcon } from "@/lib/icons";
@@ -25,6 +26,8 @@ export function DiaryScreen() {
     query,
     setQuery,
   } = useDiary();
+  // The chart follows a keystroke in the background, after the list.
+  const chartedTastings = useDeferredValue(matchingTastings);
   const { startTasting } = useEntryActions();
 
   function resetFilters(): void {
@@ -73,10 +76,10 @@ export function DiaryScreen() {
         tastings={matchingTastings}
         filterKey={`${region}/${query}`}
         header={
-          matchingTastings.length > 0 ? (
+          chartedTastings.length > 0 ? (
             <RatingChart
               title="Rating over time"
-              tastings={matchingTastings}
+              tastings={chartedTastings}
               getBottleName={getBottleName}
             />
           ) : null

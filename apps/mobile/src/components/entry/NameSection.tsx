@@ -129,10 +129,7 @@ export function NameSection({
                 key={bottle.id}
                 bottle={bottle}
                 trailing={null}
-                onPress={() => {
-                  closeSheet();
-                  linkBottle(bottle);
-                }}
+                onPress={() => closeSheet(() => linkBottle(bottle))}
               />
             ))
           }

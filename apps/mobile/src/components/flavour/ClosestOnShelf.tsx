@@ -5,7 +5,7 @@ import {
   findClosestToEntry,
   type CloseEntry,
 } from "@valinch/insights/closest-entries";
-import { useFocusedCollection } from "@/hooks/use-collection";
+import { useDeferredCollection } from "@/hooks/use-collection";
 import { EntryLinkRow } from "../entry/EntryLinkRow";
 import { PanelList } from "../Panel";
 import { SectionHeading } from "../SectionHeading";
@@ -27,7 +27,7 @@ function ClosestList({ matches }: { matches: readonly CloseEntry[] }) {
 }
 
 export function ClosestToEntry({ entry }: { entry: ShelfEntry }) {
-  const { entries, tastings } = useFocusedCollection();
+  const { entries, tastings } = useDeferredCollection();
   return (
     <ClosestList
       matches={findClosestToEntry(entries, tastings, entry, MATCH_COUNT)}
@@ -36,7 +36,7 @@ export function ClosestToEntry({ entry }: { entry: ShelfEntry }) {
 }
 
 export function ClosestToBottle({ bottle }: { bottle: CatalogueBottle }) {
-  const { entries, tastings } = useFocusedCollection();
+  const { entries, tastings } = useDeferredCollection();
   return (
     <ClosestList
       matches={findClosestToBottle(entries, tastings, bottle, MATCH_COUNT)}

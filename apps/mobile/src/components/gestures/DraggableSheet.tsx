@@ -2,13 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactNode,
-} from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -20,12 +14,16 @@ import { CONTENT_MAX_WIDTH, RADIUS, SPACE } from "@/lib/theme/tokens";
 import { Backdrop } from "../Backdrop";
 import { Overlay } from "../Overlay";
 import { OverlayHeader } from "../OverlayHeader";
+import { Slot, SlotContext } from "./Slot";
+
+/** Runs `onChosen` for the first call only, so a double tap chooses once. */
+type CloseSheet = (onChosen?: () => void) => void;
 
 export interface SheetProps {
   title: string;
   /** Called after the closing animation; the parent then unmounts the sheet. */
   onClosed: () => void;
-  children: (closeSheet: () => void) => ReactNode;
+  children: (closeSheet: CloseSheet) => ReactNode;
 }
 
 const ANIMATION = { duration: 180 };
@@ -40,58 +38,70 @@ function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
+function SheetContent({
+  closeSheet,
+  children,
+}: Pick<SheetProps, "children"> & { closeSheet: CloseSheet }) {
+  return children(closeSheet);
+}
+
 export function DraggableSheet({ title, onClosed, children }: SheetProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const [isClosing, setIsClosing] = useState(false);
+  const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: animatedIndex.get() + 1,
   }));
-  const closeSheet = () => setIsClosing(true);
-  const notifyClosed = useEffectEvent(onClosed);
 
-  useEffect(() => {
-    if (!isClosing) return;
+  function closeSheet(onChosen?: () => void): void {
+    if (closeTimerRef.current !== undefined) return;
     sheetRef.current?.forceClose();
     // The library skips onClose when the sheet is closed before it has fully opened.
-    const timer = setTimeout(() => notifyClosed(), ANIMATION.duration);
-    return () => clearTimeout(timer);
-  }, [isClosing]);
+    closeTimerRef.current = setTimeout(onClosed, ANIMATION.duration);
+    onChosen?.();
+  }
+
+  const dismissSheet = () => closeSheet();
+  useEffect(() => () => clearTimeout(closeTimerRef.current), []);
 
   return (
-    <Overlay label={title} onClose={closeSheet}>
+    <Overlay label={title} onClose={dismissSheet}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Backdrop onPress={closeSheet} />
+        <Backdrop onPress={dismissSheet} />
       </Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={animatedIndex}
-        animationConfigs={ANIMATION}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
-        enablePanDownToClose
-        onClose={onClosed}
-        style={{
-          marginHorizontal: Math.max(0, (width - CONTENT_MAX_WIDTH) / 2),
-        }}
+      <SlotContext
+        value={<SheetContent closeSheet={closeSheet}>{children}</SheetContent>}
       >
-        <BottomSheetScrollView
-          stickyHeaderIndices={[0]}
-          contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+          enablePanDownToClose
+          onClose={onClosed}
+          style={{
+            marginHorizontal: Math.max(0, (width - CONTENT_MAX_WIDTH) / 2),
+          }}
         >
-          <View style={styles.header}>
-            <OverlayHeader title={title} onClose={closeSheet} />
-          </View>
-          <View style={isClosing && styles.inert}>{children(closeSheet)}</View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView
+            stickyHeaderIndices={[0]}
+            contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
+          >
+            <View style={styles.header}>
+              <OverlayHeader title={title} onClose={dismissSheet} />
+            </View>
+            <Slot />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SlotContext>
     </Overlay>
   );
 }
@@ -111,5 +121,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   header: { backgroundColor: colors.surface },
-  inert: { pointerEvents: "box-only" },
 }));

@@ -1,5 +1,4 @@
-import { useRecyclingState } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
@@ -10,38 +9,42 @@ import { SPACE } from "@/lib/theme/tokens";
 import { AppText } from "../AppText";
 import { Glyph } from "../Glyph";
 import { Touchable } from "../Touchable";
+import { Slot, SlotContext } from "./Slot";
 
-interface SwipeActionsProps {
-  entryId: string;
+interface SwipeHandlers {
   onLogTasting: (entryId: string) => void;
   onEdit: (entryId: string) => void;
-  children: ReactNode;
+}
+
+interface SwipeFrameProps extends SwipeHandlers {
+  /** Null while the actions are hidden, so that recycling the row does not re-render the frame. */
+  revealedEntryId: string | null;
+  onRevealChange: (isRevealed: boolean) => void;
 }
 
 const ACTION_WIDTH = 96;
 
-/** A swipe to the right reveals Log tasting, and one to the left reveals Edit. */
-export function SwipeActions({
-  entryId,
+function SwipeFrame({
+  revealedEntryId,
+  onRevealChange,
   onLogTasting,
   onEdit,
-  children,
-}: SwipeActionsProps) {
+}: SwipeFrameProps) {
   const styles = useStyles();
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [entryId]);
 
   // The list reuses this row for other entries, which must not inherit its offset.
   useEffect(() => {
+    if (revealedEntryId === null) return;
     const swipeable = swipeableRef.current;
-    if (!isRevealed) return;
     return () => {
       swipeable?.reset();
       // reset() alone leaves the tap-to-close gesture enabled, which cancels presses on the row.
       swipeable?.close();
+      onRevealChange(false);
     };
-  }, [isRevealed]);
+  }, [revealedEntryId, onRevealChange]);
 
   function renderAction(
     label: string,
@@ -51,12 +54,12 @@ export function SwipeActions({
   ) {
     return (
       <View style={styles.slot}>
-        {isRevealed && (
+        {revealedEntryId !== null && (
           <Touchable
             style={styles.action}
             onPress={() => {
               swipeable.close();
-              onPress(entryId);
+              onPress(revealedEntryId);
             }}
           >
             <Glyph icon={icon} color={colors.onPrimary} />
@@ -75,8 +78,8 @@ export function SwipeActions({
       overshootLeft={false}
       overshootRight={false}
       childrenContainerStyle={styles.content}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableOpenStartDrag={() => onRevealChange(true)}
+      onSwipeableClose={() => onRevealChange(false)}
       renderLeftActions={(_progress, _offset, swipeable) =>
         renderAction("Log tasting", NotebookPenIcon, onLogTasting, swipeable)
       }
@@ -84,8 +87,30 @@ export function SwipeActions({
         renderAction("Edit", PencilIcon, onEdit, swipeable)
       }
     >
-      <View style={isRevealed && styles.inert}>{children}</View>
+      <View style={revealedEntryId !== null && styles.inert}>
+        <Slot />
+      </View>
     </Swipeable>
+  );
+}
+
+/** A swipe to the right reveals Log tasting, and one to the left reveals Edit. */
+export function SwipeActions({
+  entryId,
+  onLogTasting,
+  onEdit,
+  children,
+}: SwipeHandlers & { entryId: string; children: ReactNode }) {
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <SlotContext value={children}>
+      <SwipeFrame
+        revealedEntryId={isRevealed ? entryId : null}
+        onRevealChange={setIsRevealed}
+        onLogTasting={onLogTasting}
+        onEdit={onEdit}
+      />
+    </SlotContext>
   );
 }
 

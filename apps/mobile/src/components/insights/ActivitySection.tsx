@@ -2,7 +2,7 @@ import {
   listRecentActivity,
   type Activity,
 } from "@valinch/insights/recent-activity";
-import { useFocusedCollection } from "@/hooks/use-collection";
+import { useDeferredCollection } from "@/hooks/use-collection";
 import { formatDate } from "@/lib/format-date";
 import { joinFacts } from "@/lib/format-entry";
 import { openEntry, openTasting } from "@/lib/navigation";
@@ -23,7 +23,7 @@ function describeActivity(activity: Activity): string {
 }
 
 export function ActivitySection() {
-  const { entries, tastings } = useFocusedCollection();
+  const { entries, tastings } = useDeferredCollection();
   return (
     <>
       <SectionHeading title="Recent activity" />

@@ -6,7 +6,7 @@ import {
   listRatingsByRegion,
 } from "@valinch/insights/rating-spread";
 import { formatCount, formatInteger } from "@valinch/text/format-count";
-import { useFocusedCollection } from "@/hooks/use-collection";
+import { useDeferredCollection } from "@/hooks/use-collection";
 import { NO_REGION_LABEL, openRecords } from "@/lib/record-selection";
 import { AppText } from "../AppText";
 import { EntryLinkRow } from "../entry/EntryLinkRow";
@@ -18,7 +18,7 @@ import { ColumnChart } from "./ColumnChart";
 const TOP_RATED_COUNT = 5;
 
 export function RatingsSection() {
-  const { entries, tastings } = useFocusedCollection();
+  const { entries, tastings } = useDeferredCollection();
   if (tastings.length === 0) return null;
   return (
     <>

@@ -1,7 +1,7 @@
 import { listRecommendations } from "@valinch/insights/recommendations";
 import { StyleSheet, View } from "react-native";
 import { useAddFromCatalogue } from "@/hooks/use-add-from-catalogue";
-import { useFocusedCollection } from "@/hooks/use-collection";
+import { useDeferredCollection } from "@/hooks/use-collection";
 import { BookmarkPlusIcon } from "@/lib/icons";
 import { openGuideBottle } from "@/lib/navigation";
 import { SPACE } from "@/lib/theme/tokens";
@@ -13,7 +13,7 @@ import { SectionHeading } from "../SectionHeading";
 const RECOMMENDATION_COUNT = 3;
 
 export function RecommendationsSection() {
-  const { entries, tastings } = useFocusedCollection();
+  const { entries, tastings } = useDeferredCollection();
   const addFromCatalogue = useAddFromCatalogue();
   const recommendations = listRecommendations(
     entries,

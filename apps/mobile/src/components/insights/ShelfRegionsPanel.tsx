@@ -1,12 +1,12 @@
 import { listShelfByRegion } from "@valinch/insights/shelf-regions";
 import { formatCount, formatInteger } from "@valinch/text/format-count";
-import { useFocusedCollection } from "@/hooks/use-collection";
+import { useDeferredCollection } from "@/hooks/use-collection";
 import { NO_REGION_LABEL, openRecords } from "@/lib/record-selection";
 import { Panel } from "../Panel";
 import { BarList } from "./BarList";
 
 export function ShelfRegionsPanel() {
-  const shares = listShelfByRegion(useFocusedCollection().entries);
+  const shares = listShelfByRegion(useDeferredCollection().entries);
   if (shares.length === 0) return null;
   const counts = shares.map(({ bottleCount }) => bottleCount);
   const maxCount = Math.max(...counts);

@@ -1,6 +1,6 @@
 import { listSpending } from "@valinch/insights/spending";
 import { useState } from "react";
-import { useFocusedCollection } from "@/hooks/use-collection";
+import { useDeferredCollection } from "@/hooks/use-collection";
 import { formatPeriod } from "@/lib/format-date";
 import { joinFacts } from "@/lib/format-entry";
 import { formatMoney } from "@/lib/format-money";
@@ -13,7 +13,7 @@ import { TextAction } from "../TextAction";
 import { ColumnChart } from "./ColumnChart";
 
 export function SpendingPanel() {
-  const spendingByCurrency = listSpending(useFocusedCollection().entries);
+  const spendingByCurrency = listSpending(useDeferredCollection().entries);
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
   const spending =
     spendingByCurrency.find(({ currency }) => currency === selectedCurrency) ??

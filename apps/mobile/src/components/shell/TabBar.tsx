@@ -1,5 +1,6 @@
 import { useIsFocused } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
 import {
@@ -9,6 +10,7 @@ import {
   NotebookPenIcon,
   SettingsIcon,
 } from "@/lib/icons";
+import { runWhenIdle } from "@/lib/idle-tasks";
 import { BLURRED_SCREEN_STYLE } from "@/lib/screen-presentation";
 import { CONTENT_COLUMN, RADIUS, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "../AppText";
@@ -24,10 +26,22 @@ export const TABS = [
   { routeName: "(settings)", label: "Settings", icon: SettingsIcon },
 ] as const;
 
+const PRELOAD_DELAY_MS = 2000;
+
+/** These two are the slowest tabs to mount. */
+function* preloadTabs(navigation: BottomTabBarProps["navigation"]) {
+  yield navigation.preload("(diary)");
+  yield navigation.preload("(insights)");
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const colors = useColors();
   const isFocused = useIsFocused();
+  useEffect(
+    () => runWhenIdle(preloadTabs(navigation), PRELOAD_DELAY_MS),
+    [navigation],
+  );
 
   function selectTab(routeName: string, isSelected: boolean): void {
     // The selected tab's stack pops to its first screen on this event, and its list scrolls to the top.

@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from "@valinch/collection/memoize";
-import type { ShelfEntry } from "@valinch/collection/shelf-entry";
-import type { Tasting } from "@valinch/collection/tasting";
+import { memoizeByIdentity } from "./memoize";
+import type { ShelfEntry } from "./shelf-entry";
+import type { Tasting } from "./tasting";
 
 type RecordQuery<Value> = (
   entries: readonly ShelfEntry[],
