@@ -15,7 +15,7 @@ import { replyToUnknownWhisky } from "./replies/unknown-whisky";
 /** Topics whose answer is the same for every bottling of a brand, known or not. */
 const BRAND_TOPICS: readonly Topic[] = ["origin", "history", "pronunciation"];
 /** Topics raised by words ("winter", "heavy") that often mean something else. */
-const VAGUE_TOPICS: readonly Topic[] = ["occasion", "body"];
+const VAGUE_TOPICS: readonly Topic[] = ["occasion", "body", "everyday"];
 
 function createReplies(question: ParsedQuestion): Reply[] {
   const { requests, subject, questionText } = question;
@@ -29,7 +29,11 @@ function createReplies(question: ParsedQuestion): Reply[] {
         ...question,
         whisky,
         clauseText,
-        name: index === 0 ? name : "it",
+        // A preference reply may end on another whisky, which makes "it" ambiguous.
+        name:
+          index === 0 || requests[index - 1]?.topic === "preference"
+            ? name
+            : "it",
         isOnlyReply: requests.length === 1,
       }),
     );

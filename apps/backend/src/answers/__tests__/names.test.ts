@@ -34,6 +34,14 @@ describe("identifyWhisky", () => {
   it.each([
     ["lafroaig", "Laphroaig 10"],
     ["Jack Danials", "Jack Daniel's Old No. 7"],
+    ["山崎12年", "Yamazaki 12"],
+    ["サントリー シングルモルト ウイスキー 山崎１８年", "Yamazaki 18"],
+    ["白州", "Hakushu 12"],
+    ["響21年", "Hibiki 21"],
+    ["余市", "Yoichi Single Malt"],
+    ["ニッカ宮城峡", "Miyagikyo Single Malt"],
+    ["竹鶴ピュアモルト", "Taketsuru Pure Malt"],
+    ["知多", "Chita"],
     ["WT101", "Wild Turkey 101"],
     ["uigeadail", "Ardbeg Uigeadail"],
     ["Glen Dronach 15yo", "GlenDronach 15"],
@@ -46,6 +54,7 @@ describe("identifyWhisky", () => {
   it.each([
     "Talisker 25",
     "Talisker 8",
+    "山崎25年",
     "Ardbeg 10 57%",
     "Knob Creek Rye",
     "Teeling Single Malt",
@@ -68,6 +77,7 @@ describe("identifyWhisky", () => {
     "Baker's",
     "Balmenach",
     "Glenmore",
+    "影響",
   ])("does not match %s to a similar brand", (name) => {
     expect(identifyWhisky(name).whisky?.name).toBeUndefined();
   });

@@ -49,6 +49,8 @@ const brandSchema = z.strictObject({
   /** Completes "Expect ...". */
   notes: textSchema,
   history: textSchema.optional(),
+  /** Completes "The barley is usually peated to ... ppm". */
+  peatPpm: textSchema.optional(),
   pronunciation: textSchema.optional(),
   /** The first is assumed when a name gives no bottling. */
   bottlings: z.array(bottlingSchema).default([]),

@@ -15,6 +15,7 @@ export interface Whisky extends Pick<
   | "place"
   | "notes"
   | "history"
+  | "peatPpm"
   | "pronunciation"
   | "priceTier"
   | "availability"

@@ -1,5 +1,6 @@
 import { tokenizeText } from "@valinch/text/search-text";
 import { BRANDS, type Brand } from "../knowledge/brand-list";
+import { romanizeNames } from "./japanese-names";
 import { createPhoneticKey, isCloseSpelling } from "./spelling";
 
 interface IndexEntry {
@@ -21,7 +22,7 @@ const MIN_FUZZY_PHONETIC_KEY_LENGTH = 7;
 
 /** Separates digits from letters, so that "HP12" gives two tokens. */
 export function tokenizeWithNumbers(text: string): string[] {
-  return tokenizeText(text.replace(/\d+/g, " $& "));
+  return tokenizeText(romanizeNames(text).replace(/\d+/g, " $& "));
 }
 
 function createEntry(

@@ -2,6 +2,7 @@ import { tokenizeWithNumbers } from "../names/brand-matching";
 import type { Identification } from "../names/identify-whisky";
 import { extractMentions } from "../names/mentions";
 import { matchWords } from "../word-pattern";
+import { readPreferences, type Preference } from "./preferences";
 import { selectRequests, type Clause, type TopicRequest } from "./requests";
 import { correctTypo } from "./typos";
 import { TERMS } from "./vocabulary";
@@ -10,6 +11,8 @@ export interface ParsedQuestion {
   subject: Identification;
   /** The other whiskies that the question names. */
   others: Identification[];
+  /** The likes and dislikes that the question states, other than of the subject itself. */
+  preferences: Preference[];
   requests: TopicRequest[];
   /** The whole normalized question, with commas between its clauses. */
   questionText: string;
@@ -95,11 +98,17 @@ export function parseQuestion(
   const others = clauses
     .flatMap(({ mentions }) => mentions)
     .filter((mention) => !isSameWhisky(mention, subject));
+  const preferences = readPreferences(clauses).filter(
+    (preference) =>
+      preference.kind !== "whisky" ||
+      others.some(({ whisky }) => whisky === preference.whisky),
+  );
 
   return {
     subject,
     others,
-    requests: selectRequests(clauses, others),
+    preferences,
+    requests: selectRequests(clauses, others, preferences),
     questionText: clauses.map(({ text }) => text).join(", "),
   };
 }

@@ -1,5 +1,6 @@
 import type { Identification } from "../names/identify-whisky";
 import { detectTopics, guessTopic } from "./detect-topics";
+import { hasPreferenceMarker, type Preference } from "./preferences";
 import { TERMS, type Topic } from "./vocabulary";
 
 export interface Clause {
@@ -20,6 +21,20 @@ const MAX_REQUEST_COUNT = 3;
 const MAX_TERSE_WORD_COUNT = 3;
 // Answered last, because "it" is ambiguous once other whiskies have been named.
 const MULTI_WHISKY_TOPICS: readonly Topic[] = ["comparison", "substitute"];
+/** Topics that the wording of "I hate peat, will I like it?" raises in passing. */
+const PREFERENCE_TOPICS: readonly Topic[] = [
+  "taste",
+  "flavour",
+  "style",
+  "comparison",
+  "gift",
+  "beginner",
+  "price",
+  "smoothness",
+  "strength",
+  "body",
+  "cask",
+];
 
 function listRequests(
   { text, mentions }: Clause,
@@ -51,6 +66,42 @@ function guessRequests(
   return topic ? [{ topic, clauseText, isGuess: true }] : [];
 }
 
+/** Returns undefined unless the question asks for a verdict on `preferences`, or only states them. */
+function findPreferenceRequests(
+  clauses: readonly Clause[],
+  others: readonly Identification[],
+  preferences: readonly Preference[],
+): TopicRequest[] | undefined {
+  if (preferences.length === 0) return undefined;
+  const questions = clauses.filter(({ isQuestion }) => isQuestion);
+  const isBareStatement =
+    questions.length === 0 &&
+    clauses.every(({ text }) => !TERMS.embeddedQuestion.test(text));
+  const clause =
+    clauses.find(({ text }) => TERMS.verdictRequest.test(text)) ??
+    (isBareStatement ? clauses.at(-1) : undefined);
+  if (!clause) return undefined;
+
+  const isAboutOther = clause.mentions.some(
+    (mention) =>
+      others.includes(mention) &&
+      !preferences.some(
+        (preference) =>
+          preference.kind === "whisky" && preference.whisky === mention.whisky,
+      ),
+  );
+  const hasOtherTopic = listRequests(clause, others).some(
+    ({ topic }) => !PREFERENCE_TOPICS.includes(topic),
+  );
+  if (isAboutOther || hasOtherTopic) return undefined;
+  return [
+    { topic: "preference", clauseText: clause.text },
+    ...questions
+      .filter((other) => other !== clause)
+      .flatMap((other) => listRequests(other, others)),
+  ];
+}
+
 /** Statements are background ("I had it with steak."), and count only when no question is understood. */
 function findRequests(
   clauses: readonly Clause[],
@@ -62,10 +113,7 @@ function findRequests(
     .flatMap((clause) => listRequests(clause, others));
   // In "I'm new to whisky, will I like it?", the statement says what is being asked.
   const audience = stated.find(
-    ({ topic, clauseText }) =>
-      topic === "beginner" ||
-      topic === "gift" ||
-      (topic === "flavour" && TERMS.preference.test(clauseText)),
+    ({ topic }) => topic === "beginner" || topic === "gift",
   );
   const asked = questions
     .flatMap((clause) => listRequests(clause, others))
@@ -74,6 +122,14 @@ function findRequests(
       request.topic === "taste" &&
       !/tast|flavour/.test(request.clauseText)
         ? audience
+        : request,
+    )
+    .map((request): TopicRequest =>
+      request.topic === "taste" &&
+      TERMS.verdictRequest.test(request.clauseText) &&
+      clauses.some(hasPreferenceMarker) &&
+      others.length === 0
+        ? { ...request, topic: "preference" }
         : request,
     );
   if (asked.length > 0) return asked;
@@ -105,11 +161,15 @@ function findRequests(
 export function selectRequests(
   clauses: readonly Clause[],
   others: readonly Identification[],
+  preferences: readonly Preference[] = [],
 ): TopicRequest[] {
   const isAlcoholFree = clauses.some(({ text }) =>
     TERMS.alcoholFree.test(text),
   );
-  return findRequests(clauses, others)
+  return (
+    findPreferenceRequests(clauses, others, preferences) ??
+    findRequests(clauses, others)
+  )
     .map((request): TopicRequest =>
       isAlcoholFree && request.topic === "substitute"
         ? { ...request, topic: "alcoholFree" }

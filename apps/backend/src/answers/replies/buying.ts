@@ -116,3 +116,16 @@ export function replyToGift({ whisky, name }: ReplyContext): Reply {
       : `${name} makes a safe gift, as most whisky drinkers enjoy its ${whisky.notes}.`;
   return [advice, `It ${PRICE_DESCRIPTIONS[whisky.priceTier]}.`];
 }
+
+export function replyToEveryday({ whisky, name }: ReplyContext): Reply {
+  if (whisky.priceTier >= 4)
+    return [
+      `${name} is more for special occasions, as it ${PRICE_DESCRIPTIONS[whisky.priceTier]}.`,
+    ];
+  return [
+    getIntensity(whisky) === 0
+      ? `${name} makes a good, easy-going bottle to keep in the house.`
+      : `${name} makes a good bottle to keep in the house if you enjoy its ${describeChallenge(whisky)}.`,
+    `It ${PRICE_DESCRIPTIONS[whisky.priceTier]}.`,
+  ];
+}

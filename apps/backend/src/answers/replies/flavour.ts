@@ -13,7 +13,7 @@ import { listAskedFlavours } from "../questions/asked-flavours";
 import { formatVerdict, type Reply, type ReplyContext } from "./reply";
 import { getTastingText } from "./taste";
 
-interface Finding {
+export interface Finding {
   /** Undefined when neither yes nor no is fair. */
   isPresent: boolean | undefined;
   /** Follows the whisky's name. */
@@ -36,7 +36,10 @@ function isFamilyName(word: FlavourWord): boolean {
   );
 }
 
-function assessFamily(whisky: Whisky, { family }: FlavourWord): Finding {
+function assessFamily(
+  whisky: Whisky,
+  { family }: Pick<FlavourWord, "family">,
+): Finding {
   const score = whisky.profile[family];
   const { adjective, noun } = FAMILY_WORDING[family];
   if (score === 0) return { isPresent: false, predicate: `isn't ${adjective}` };
@@ -86,6 +89,26 @@ function assessNote(whisky: Whisky, word: FlavourWord): Finding {
   };
 }
 
+export function assessFlavour(whisky: Whisky, word: FlavourWord): Finding {
+  return isFamilyName(word)
+    ? assessFamily(whisky, word)
+    : assessNote(whisky, word);
+}
+
+export function replyToPeatLevel({
+  whisky,
+  name,
+  subject,
+}: ReplyContext): Reply {
+  const { predicate } = assessFamily(whisky, { family: "smoke" });
+  return [
+    whisky.peatPpm && !subject.isUnknownBottling
+      ? `The barley for ${whisky.brandName} is usually peated to ${whisky.peatPpm} ppm.`
+      : `I don't know the ppm figure, but ${name} ${predicate}.`,
+    "PPM counts the phenols in the malt before distilling, so it is only a rough guide to the smoke in the glass.",
+  ];
+}
+
 export function replyToFlavour({
   whisky,
   name,
@@ -96,9 +119,7 @@ export function replyToFlavour({
   const cue = subject.cues.find(({ family }) => family === words[0]?.family);
   if (cue) return [`Its name suggests ${cue.suggestion}.`];
 
-  const findings = words.map((word) =>
-    isFamilyName(word) ? assessFamily(whisky, word) : assessNote(whisky, word),
-  );
+  const findings = words.map((word) => assessFlavour(whisky, word));
   const isPresent = findings[0]?.isPresent;
   const isUnanimous =
     isPresent !== undefined &&

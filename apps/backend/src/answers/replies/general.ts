@@ -16,16 +16,23 @@ interface GeneralContext {
   whisky?: Whisky;
 }
 
+const CAPABILITIES =
+  "I can tell you how a whisky tastes, where it's from, how to serve it, what to eat with it, how it compares with another or what to try instead.";
 const OFF_TOPIC_REPLY: Reply = [
   "I don't know the answer to that one.",
-  "I can tell you how a whisky tastes, where it's from, how to serve it, what to eat with it, how it compares with another or what to try instead.",
+  CAPABILITIES,
+];
+const UNKNOWN_DETAIL_REPLY: Reply = [
+  "I don't know that detail, but the label or the maker's website may say.",
+  CAPABILITIES,
 ];
 
 export const COOKING_SUBSTITUTE =
   "In a recipe, the same amount of brandy or dark rum will do, or apple juice with a little vanilla.";
 
-/** A question that is not understood may be one that moderation missed, unless it is plainly off topic. */
+/** A question that is not understood may be one that moderation missed, unless it is plainly about whisky or off topic. */
 export function replyToUnknownTopic(questionText: string): Reply {
+  if (TERMS.whiskyVocabulary.test(questionText)) return UNKNOWN_DETAIL_REPLY;
   return TERMS.offTopic.test(questionText)
     ? OFF_TOPIC_REPLY
     : [

@@ -9,17 +9,19 @@ import {
 import {
   replyToAvailability,
   replyToBeginner,
+  replyToEveryday,
   replyToGift,
   replyToPrice,
 } from "./buying";
 import { replyToComparison } from "./comparison";
-import { replyToFlavour } from "./flavour";
+import { replyToFlavour, replyToPeatLevel } from "./flavour";
 import {
   replyToAlcoholFree,
   replyToDefinition,
   replyToGeneralNote,
 } from "./general";
 import { replyToAge, replyToCask, replyToStrength } from "./label-facts";
+import { replyToPreference } from "./preference";
 import type { Reply, ReplyContext } from "./reply";
 import {
   replyToCocktail,
@@ -61,6 +63,7 @@ export const TOPIC_REPLIES: Record<Topic, (context: ReplyContext) => Reply> = {
   cocktail: replyToCocktail,
   comparison: replyToComparison,
   cooking: replyToCooking,
+  everyday: replyToEveryday,
   finish: replyToFinish,
   flavour: replyToFlavour,
   food: replyToFood,
@@ -71,6 +74,8 @@ export const TOPIC_REPLIES: Record<Topic, (context: ReplyContext) => Reply> = {
   occasion: replyToOccasion,
   origin: replyToOrigin,
   palate: replyToPalate,
+  peatLevel: replyToPeatLevel,
+  preference: replyToPreference,
   price: replyToPrice,
   pronunciation: replyToPronunciation,
   serving: replyToServing,

@@ -5,14 +5,19 @@ import {
 import { findFlavourWords } from "@valinch/catalogue/flavour-mentions";
 import { compareProfiles, FAMILY_WEIGHTS } from "@valinch/catalogue/similarity";
 import { FAMILY_WORDING } from "../knowledge/advice-tables";
-import { getCharacter, isHighStrength, type Whisky } from "../knowledge/whisky";
+import {
+  describeStyle,
+  isHighStrength,
+  type Whisky,
+} from "../knowledge/whisky";
 import { joinWithAnd } from "../phrasing";
+import { describeLikeness } from "./likeness";
 
-/** `shared` and `notes` are empty when there is nothing new to say. */
+/** `notes` is empty when there is nothing new to say. */
 interface SentenceParts {
   name: string;
-  shared: FlavourFamily[];
-  /** Follows the likeness: " but is a little sweeter". */
+  likeness: string;
+  /** Follows "but": "is a little sweeter". */
   contrast: string;
   notes: string;
 }
@@ -20,28 +25,23 @@ interface SentenceParts {
 const SLIGHT_DEGREES = ["a little", "a touch", "slightly"];
 const MARKED_DEGREES = ["noticeably", "a good deal", "clearly"];
 const NOTE_COUNT = 2;
-
-function formatFamilies(families: readonly FlavourFamily[]): string {
-  return joinWithAnd(
-    families.map((family) => FAMILY_WORDING[family].noun),
-  ).replace(/ fruit(?= and \w+ fruit)/, "");
-}
+/** Sharing one of these while differing in the other reads as a contradiction. */
+const RELATED_FAMILIES: Partial<Record<FlavourFamily, FlavourFamily>> = {
+  fruit: "driedFruit",
+  driedFruit: "fruit",
+};
 
 /** Each `index` has its own sentence shape, and the first completes "Try ...". */
 function formatSentence(
-  { name, shared, contrast, notes }: SentenceParts,
+  { name, likeness, contrast, notes }: SentenceParts,
   index: number,
-  isClose: boolean,
 ): string {
-  const likeness = formatFamilies(shared);
+  const comparison = `${likeness} but ${contrast}`;
   if (index === 0)
-    return `${name}, which ${likeness ? `keeps the ${likeness}` : "is the nearest I know"}${contrast}${notes && `: think ${notes}`}.`;
-  if (index === 1) {
-    const fallback = isClose ? "is in the same vein" : "would also do";
-    return `${name}${notes && `, with its ${notes},`} ${likeness ? `shares the ${likeness}` : fallback}${contrast}.`;
-  }
-  const fallback = isClose ? "also comes close" : "is worth a look";
-  return `Or there's ${name}, which ${likeness ? `has similar ${likeness}` : fallback}${contrast}.`;
+    return `${name}, which ${comparison}${notes && `: think ${notes}`}.`;
+  if (index === 1)
+    return `${name}${notes && `, with its ${notes},`} ${comparison}.`;
+  return `Or there's ${name}, which ${comparison}${notes && `, with ${notes}`}.`;
 }
 
 function getGap(
@@ -63,13 +63,16 @@ function rankDifferences(
   );
   const getSize = (family: FlavourFamily) =>
     Math.abs(getGap(reference, substitute, family));
+  const mainFamilies = shared
+    .slice(0, 1)
+    .flatMap((family) => [family, RELATED_FAMILIES[family]]);
   return [...stronger, ...weaker]
     .filter(
       (family) =>
         Math.max(reference.profile[family], substitute.profile[family]) >=
         NOTICEABLE_FLAVOUR_SCORE,
     )
-    .filter((family) => family !== shared[0] || getSize(family) > 1)
+    .filter((family) => !mainFamilies.includes(family) || getSize(family) > 1)
     .sort(
       (left, right) =>
         getSize(right) ** 2 * FAMILY_WEIGHTS[right] -
@@ -89,10 +92,22 @@ function describeDifference(
   const degree = (Math.abs(gap) > 1 ? MARKED_DEGREES : SLIGHT_DEGREES)[index];
   if (substitute.profile[family] === 0)
     return `${index === 0 ? "drops" : "lacks"} the ${noun}`;
-  // Dried fruit does not imply sherry casks, least of all in a bourbon.
-  if (family === "driedFruit")
+  // Dried fruit does not imply sherry casks, and "fruity" does not say which fruit.
+  if (family in RELATED_FAMILIES)
     return `has ${degree} ${gap > 0 ? "more" : "less"} ${noun}`;
   return `is ${degree} ${gap > 0 ? comparative : `less ${adjective}`}`;
+}
+
+/** Returns how a substitute differs when its flavour scores do not. */
+function describeOtherDifference(
+  reference: Whisky,
+  substitute: Whisky,
+): string {
+  if (substitute.priceTier !== reference.priceTier)
+    return `usually costs ${substitute.priceTier < reference.priceTier ? "less" : "more"}`;
+  return describeStyle(substitute) === describeStyle(reference)
+    ? `leans towards ${substitute.notes}`
+    : `is ${describeStyle(substitute)}`;
 }
 
 /** Returns two tasting notes that are not in `earlierText` and do not restate or contradict the comparison, or "". */
@@ -118,7 +133,7 @@ function describeNotes(
     : joinWithAnd(newNotes.slice(0, NOTE_COUNT));
 }
 
-/** Returns a sentence for each substitute, saying what it shares and how it differs. No likeness is repeated. */
+/** Returns a sentence for each substitute, saying what it shares and how it differs. */
 export function describeSubstitutes(
   reference: Whisky,
   substitutes: readonly Whisky[],
@@ -133,15 +148,19 @@ export function describeSubstitutes(
       (index === 0 ? askedFamily : undefined) ??
       differences.find((other) => !contrastedFamilies.has(other)) ??
       differences[0];
-    const shared = compareProfiles(reference.profile, substitute.profile)
-      .shared.filter(
-        (other) => ![family, askedFamily, ...sharedFamilies].includes(other),
-      )
-      .slice(0, index === 0 ? 2 : 1);
+    const likeness = describeLikeness(reference, substitute, {
+      sentenceIndex: index,
+      excludedFamilies: [
+        askedFamily,
+        family,
+        family && RELATED_FAMILIES[family],
+      ],
+      usedFamilies: sharedFamilies,
+    });
     const contrast = family
-      ? ` but ${describeDifference(reference, substitute, family, index)}`
-      : " and has much the same balance";
-    earlierText += `, ${formatFamilies(shared)}${contrast}`;
+      ? describeDifference(reference, substitute, family, index)
+      : describeOtherDifference(reference, substitute);
+    earlierText += `, ${likeness.predicate} but ${contrast}`;
     const isWeaker = family && getGap(reference, substitute, family) < 0;
     const notes = describeNotes(
       substitute,
@@ -150,14 +169,13 @@ export function describeSubstitutes(
     );
 
     earlierText += `. ${notes}`;
-    sharedFamilies.push(...shared);
+    sharedFamilies.push(...likeness.families);
     contrastedFamilies.add(family);
     const isStronger = isHighStrength(substitute) && !isHighStrength(reference);
     const name = `${isStronger ? "the stronger " : ""}${substitute.name}`;
     return formatSentence(
-      { name, shared, contrast, notes },
+      { name, likeness: likeness.predicate, contrast, notes },
       index,
-      getCharacter(reference) === getCharacter(substitute),
     );
   });
 }
