@@ -26,7 +26,7 @@ export const HEADING_ALIASES: Partial<Record<HeadingMeaning, string>> = {
   quantity: "quantity, qty, no of bottles, count, anzahl, stück, stückzahl",
   status: "open closed, zustand, flaschenstatus",
   location:
-    "storage location, store location, storage, stored, shelf, cabinet, lagerort, standort, regal, ort",
+    "storage location, store location, storage, storage place, stored, stored at, where stored, stored where, kept, kept at, where kept, kept where, located, shelf, cabinet, cupboard, room, whereabouts, where is it, where, lagerort, lagerplatz, aufbewahrungsort, aufbewahrung, standort, lager, lagerung, gelagert, regal, schrank, ort, wo",
   purchaseDate:
     "date purchased, date of purchase, purchased on, purchased, date bought, bought on, bought, buy date, date acquired, acquired, kaufdatum, einkaufsdatum, gekauft am, gekauft",
   pricePaid:

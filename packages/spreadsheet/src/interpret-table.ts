@@ -105,6 +105,5 @@ export async function interpretTable(
       .map(describeSkippedSheet)
       .concat(collector.problems),
     questions: included.flatMap(({ questions }) => questions),
-    defaultStatusCount: collector.countEntriesWithoutStatus(),
   };
 }

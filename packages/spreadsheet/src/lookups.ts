@@ -1,6 +1,8 @@
+import { findCatalogueBottle } from "@valinch/catalogue/bottles";
 import { REGIONS } from "@valinch/catalogue/regions";
 import { matchCatalogueBottle } from "@valinch/catalogue/search";
 import { canonicalizeRegion } from "@valinch/collection/region-names";
+import type { EntryDraft } from "@valinch/collection/shelf-entry";
 import type { BottleFacts } from "./row-facts";
 
 /** Keeps the lookup linear when a column of free text is assigned to the region. */
@@ -29,4 +31,16 @@ export function findCatalogueId(
   { ageYears, abv, bottler }: BottleFacts,
 ): string | null {
   return matchCatalogueBottle({ name, ageYears, abv, bottler })?.id ?? null;
+}
+
+/** Fills a linked draft's missing facts. ABV is excluded, because it varies by market. */
+export function fillCatalogueFacts(draft: EntryDraft): EntryDraft {
+  const bottle = findCatalogueBottle(draft.catalogueId);
+  if (!bottle) return draft;
+  return {
+    ...draft,
+    distillery: draft.distillery ?? bottle.distillery,
+    region: draft.region ?? bottle.region,
+    ageYears: draft.ageYears ?? bottle.ageYears,
+  };
 }

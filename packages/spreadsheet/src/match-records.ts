@@ -1,3 +1,4 @@
+import { matchCatalogueBottle } from "@valinch/catalogue/bottle-matching";
 import type { CollectionRecords } from "@valinch/collection/collection-state";
 import { memoizeByIdentity } from "@valinch/collection/memoize";
 import { findEntry } from "@valinch/collection/record-index";
@@ -18,6 +19,12 @@ const getEntryNameKey = memoizeByIdentity((entry: EntryDraft) =>
   getNameKey(entry.name),
 );
 
+/** The same for an entry whether or not its age was filled from the catalogue. */
+const getImpliedAge = memoizeByIdentity(
+  (entry: EntryDraft) =>
+    entry.ageYears ?? matchCatalogueBottle(entry)?.ageYears ?? null,
+);
+
 function getBottlingKey(entry: EntryDraft): string {
   return joinKey(getEntryNameKey(entry), entry.ageYears, entry.abv);
 }
@@ -31,7 +38,12 @@ function createEntryRule(
 ): MatchRule<EntryDraft, ShelfEntry> {
   return {
     getKey: (entry) =>
-      joinKey(getEntryNameKey(entry), ...fields.map((field) => entry[field])),
+      joinKey(
+        getEntryNameKey(entry),
+        ...fields.map((field) =>
+          field === "ageYears" ? getImpliedAge(entry) : entry[field],
+        ),
+      ),
     // Many distilleries make a "Small Batch".
     isAllowed: (entry, stored) =>
       isSameBottling(entry, stored) &&
@@ -46,7 +58,12 @@ export function matchEntries(
 ): ReadonlyMap<string, ShelfEntry> {
   const purchase = ["ageYears", "abv", "purchaseDate", "pricePaid"] as const;
   const details = ["sizeMl", "bottler", "caskType", "notes"] as const;
-  return matchByCount<EntryDraft, ShelfEntry>(reading.entries, entries, [
+  const incoming = reading.entries.map(({ key, identity, statedDraft }) => ({
+    key,
+    identity,
+    draft: statedDraft,
+  }));
+  return matchByCount<EntryDraft, ShelfEntry>(incoming, entries, [
     createEntryRule([...purchase, ...details, "status"]),
     createEntryRule([...purchase, ...details]),
     createEntryRule([...purchase, "status"]),

@@ -22,7 +22,7 @@ const COMPARED_FIELDS = [
 
 /** An import never edits a stored record, so what only the file says about it is reported. */
 export function listEntryProblems(
-  { sheetName, rowNumber, draft }: ReadEntry,
+  { sheetName, rowNumber, statedDraft: draft }: ReadEntry,
   stored: ShelfEntry | undefined,
 ): Problem[] {
   if (!stored) return [];

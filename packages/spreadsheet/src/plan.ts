@@ -20,17 +20,26 @@ export interface ImportPlan {
   existingCounts: Record<ImportLimit, number>;
   /** How many records may be added: Infinity with Pro. */
   remainingCounts: Record<ImportLimit, number>;
+  /** How many of `entries` took `ImportChoices.defaultStatus`. */
+  defaultStatusCount: number;
   /** Null when the plan fits. */
   exceededLimit: ImportLimit | null;
   /** What the file says about stored records and will not be stored. Additional to `Reading.problems`. */
   problems: readonly Problem[];
 }
 
-function checkLimits(plan: Omit<ImportPlan, "exceededLimit">): ImportPlan {
+function completePlan(
+  plan: Omit<ImportPlan, "exceededLimit" | "defaultStatusCount">,
+): ImportPlan {
   const exceededLimit = IMPORT_LIMITS.find(
     (limit) => plan[limit].length > plan.remainingCounts[limit],
   );
-  return { ...plan, exceededLimit: exceededLimit ?? null };
+  return {
+    ...plan,
+    defaultStatusCount: plan.entries.filter((entry) => entry.hasDefaultStatus)
+      .length,
+    exceededLimit: exceededLimit ?? null,
+  };
 }
 
 export function planImport(
@@ -40,7 +49,7 @@ export function planImport(
 ): ImportPlan {
   const matchedEntries = matchEntries(reading, state);
   const matchedTastings = matchTastings(reading, state, matchedEntries);
-  return checkLimits({
+  return completePlan({
     entries: reading.entries.filter(({ key }) => !matchedEntries.has(key)),
     tastings: reading.tastings.filter(({ key }) => !matchedTastings.has(key)),
     matchedEntries,
@@ -91,7 +100,7 @@ export function restrictPlan(
   selectedKeys: ReadonlySet<string>,
 ): ImportPlan {
   const isSelected = ({ key }: { key: string }) => selectedKeys.has(key);
-  return checkLimits({
+  return completePlan({
     ...plan,
     entries: plan.entries.filter(isSelected),
     tastings: listAttachedTastings(plan, selectedKeys).filter(isSelected),

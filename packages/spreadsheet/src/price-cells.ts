@@ -5,6 +5,8 @@ import { normalizeText } from "@valinch/text/search-text";
 import type { AskQuestion, ColumnValues } from "./questions";
 
 const NUMBER_TEXT = /\d[\d.,\s'’]*\d/;
+const THREE_DIGIT_GROUP = /[.,]\d{3}/;
+const LABEL_SEPARATOR = /[\d\s()[\]/.,_*:]+/;
 
 /** Accepts any three-letter code, because a device's currency may be missing from the picker's list. */
 export function parseCurrencyCell(
@@ -24,15 +26,31 @@ export function findHeadingCurrency(
   defaultCurrency: string,
 ): string {
   return heading
-    .split(/[\s()[\]/,_*:]+/)
+    .split(LABEL_SEPARATOR)
     .reduce(
       (currency, word) => resolveCurrency(word, currency) ?? currency,
       defaultCurrency,
     );
 }
 
+function hasCurrencyLabel(text: string): boolean {
+  return text
+    .split(LABEL_SEPARATOR)
+    .some((word) => word !== "" && resolveCurrency(word, "USD") !== null);
+}
+
+/** No listed currency has three decimals, so "£1,200" is 1200 whatever the column's `decimalMark`. */
+export function parsePriceCell(
+  text: string,
+  defaultCurrency: string,
+  decimalMark: DecimalMark,
+): ReturnType<typeof parseMoney> {
+  const isGrouped = THREE_DIGIT_GROUP.test(text) && hasCurrencyLabel(text);
+  return parseMoney(text, defaultCurrency, isGrouped ? {} : { decimalMark });
+}
+
 function parseAmount(text: string, decimalMark: DecimalMark): number | null {
-  return parseMoney(text, "USD", { decimalMark }).amount;
+  return parsePriceCell(text, "USD", decimalMark).amount;
 }
 
 export function judgeDecimalMark(
@@ -50,6 +68,8 @@ export function judgeDecimalMark(
     (text) => !Object.is(parseAmount(text, "."), parseAmount(text, ",")),
   );
   if (example === undefined) return provenMark;
+  if (provenMarks.size === 0 && hasCurrencyLabel(heading))
+    return example.includes(",") ? "." : ",";
 
   // Prices seldom have three decimals, so the larger amount is the likelier.
   const options = ([".", ","] as const)

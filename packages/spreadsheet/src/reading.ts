@@ -73,6 +73,10 @@ export interface ReadEntry extends RowLocation {
   key: string;
   identity: RecordIdentity | null;
   draft: EntryDraft;
+  /** `draft` without the facts that the catalogue supplied. */
+  statedDraft: EntryDraft;
+  /** True when the status is `ImportChoices.defaultStatus`. */
+  hasDefaultStatus: boolean;
 }
 
 export interface ReadTasting extends RowLocation {
@@ -90,8 +94,6 @@ export interface Reading {
   tastings: readonly ReadTasting[];
   problems: readonly Problem[];
   questions: readonly Question[];
-  /** How many entries took `ImportChoices.defaultStatus`. */
-  defaultStatusCount: number;
 }
 
 export function findUnansweredQuestion(reading: Reading): Question | undefined {

@@ -5,7 +5,11 @@ import { BottleIndex, mergeFacts, type Bottle } from "./bottle-index";
 import { truncateText } from "./cell-text";
 import type { ImportChoices } from "./choices";
 import { appendRowNotes } from "./entry-notes";
-import { createRegionResolver, findCatalogueId } from "./lookups";
+import {
+  createRegionResolver,
+  fillCatalogueFacts,
+  findCatalogueId,
+} from "./lookups";
 import type {
   Problem,
   ReadEntry,
@@ -59,7 +63,7 @@ export class RecordCollector {
   listEntries(): ReadEntry[] {
     return this.bottles.flatMap((bottle) => {
       const { key, location, identity, fullName, facts, notes } = bottle;
-      const draft = {
+      const statedDraft = {
         name: truncateText(fullName, NAME_MAX_LENGTH),
         ...facts,
         catalogueId: identity
@@ -68,19 +72,16 @@ export class RecordCollector {
         status: facts.status ?? this.choices.defaultStatus ?? "owned",
         notes,
       };
+      const draft = identity ? statedDraft : fillCatalogueFacts(statedDraft);
       return Array.from({ length: bottle.quantity }, (_, index) => ({
         key: index === 0 ? key : `${key}/${index}`,
         ...location,
         identity: index === 0 ? identity : null,
         draft,
+        statedDraft,
+        hasDefaultStatus: facts.status === null,
       }));
     });
-  }
-
-  countEntriesWithoutStatus(): number {
-    return this.bottles
-      .filter(({ facts }) => facts.status === null)
-      .reduce((count, { quantity }) => count + quantity, 0);
   }
 
   private readContent(reader: RowReader): RowContent | null {

@@ -2,7 +2,6 @@ import type { EntryStatus } from "@valinch/collection/entry-status";
 import { createIntegerRangeSchema } from "@valinch/collection/field-schemas";
 import {
   parseAge,
-  parseMoney,
   parseSmallNumber,
 } from "@valinch/collection/quantity-parsers";
 import {
@@ -10,7 +9,7 @@ import {
   type EntryDraft,
 } from "@valinch/collection/shelf-entry";
 import { parseSizeCell, parseStrengthCell } from "./measure-cells";
-import { parseCurrencyCell } from "./price-cells";
+import { parseCurrencyCell, parsePriceCell } from "./price-cells";
 import type { RowReader } from "./row-reader";
 import { readDate, readStatusFields } from "./row-status";
 
@@ -76,9 +75,11 @@ function readPrice(
   const { amount, currency } =
     typeof cell === "number"
       ? { amount: cell, currency: rowCurrency }
-      : parseMoney(reader.getValueText("pricePaid"), rowCurrency, {
+      : parsePriceCell(
+          reader.getValueText("pricePaid"),
+          rowCurrency,
           decimalMark,
-        });
+        );
   if (currencyText !== "" && currency !== rowCurrency)
     reader.rejectCell(
       "currency",

@@ -8,7 +8,11 @@ import { FIELD_LABELS } from "./fields";
 import { parseFillCell } from "./measure-cells";
 import type { RowReader } from "./row-reader";
 import type { DateField } from "./sheet-context";
-import { parseBooleanCell, parseStatusCell } from "./status-cells";
+import {
+  isDisposalStatus,
+  parseBooleanCell,
+  parseStatusCell,
+} from "./status-cells";
 
 export function readDate(
   reader: RowReader,
@@ -49,6 +53,11 @@ function readFillLevel(reader: RowReader, sizeMl: number | null) {
 
 function readStatedStatus(reader: RowReader): EntryStatus | null {
   const text = reader.getValueText("status");
+  const label = text === "" ? reader.sheet.name : reader.getText("status");
+  if (label !== null && isDisposalStatus(label)) {
+    reader.addNote("status", label);
+    return "finished";
+  }
   if (text === "") return null;
   return (
     parseStatusCell(text) ??

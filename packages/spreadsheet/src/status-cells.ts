@@ -11,13 +11,23 @@ const STATUS_WORDS: Record<EntryStatus, RegExp> = {
   wishlist:
     /^(wish ?list|wish|want|wanted|to buy|wunsch|wunschliste|merkliste)$/,
   finished:
-    /^(finished|empty|empties|emptied|killed|gone|consumed|drunk|leer|geleert|(aus)?getrunken)$/,
+    /^(finished|empty|empties|emptied|killed|(bottle )?kill|dead|(all )?gone|done|consumed|drunk|drank|drained|used up|leer|geleert|(aus|leer ?)?getrunken|(auf|ver)(ge)?braucht|tot|weg)$/,
 };
+
+// "Sold out" describes a shop, and "gifted by Ann" a bottle that was received.
+const DISPOSAL =
+  /^(sold|auctioned|traded|swapped|gifted|(given|gave) (away|to)|donated|returned|broken|lost|stolen|poured (away|out)|(weiter)?verkauft|versteigert|(ge|ver)tauscht|verschenkt|(ab|weg|zurue?ck)gegeben|zerbrochen|verloren|gestohlen|entsorgt)\b(?! (out|by|from|to me|von|bekommen)\b)/;
+
+/** True when `text` says that the bottle left the shelf other than by being drunk. */
+export function isDisposalStatus(text: string): boolean {
+  return DISPOSAL.test(normalizeText(text));
+}
 
 export function parseStatusCell(text: string): EntryStatus | null {
   const words = normalizeText(text).replace(/ (bottles?|flaschen?)$/, "");
   return (
-    ENTRY_STATUSES.find((status) => STATUS_WORDS[status].test(words)) ?? null
+    ENTRY_STATUSES.find((status) => STATUS_WORDS[status].test(words)) ??
+    (DISPOSAL.test(words) ? "finished" : null)
   );
 }
 

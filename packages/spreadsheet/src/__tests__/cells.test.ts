@@ -152,6 +152,24 @@ describe("decimal marks", () => {
     });
   });
 
+  test.each([
+    ["Price", ["£1,200", "35"], [1200, 35]],
+    ["Price", ["$1,200", "¥12,000", "1,200 GBP"], [1200, 12000, 1200]],
+    ["Price", ["1.250 €"], [1250]],
+    ["Price", ["54,90 €", "£1,200"], [54.9, 1200]],
+    ["Price (£)", ["1,200"], [1200]],
+    ["Preis in EUR", ["1.250"], [1250]],
+  ])(
+    "reads thousands in %s %j without asking",
+    async (heading, cells, expected) => {
+      const { entries, questions } = await readColumn(heading, cells);
+      expect([pluckField(entries, "pricePaid"), questions]).toEqual([
+        expected,
+        [],
+      ]);
+    },
+  );
+
   test("asks when no amount shows the mark", async () => {
     const { questions } = await readColumn("Price", ["40", "1.250"]);
     expect(questions).toMatchObject([

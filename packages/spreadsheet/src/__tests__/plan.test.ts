@@ -61,6 +61,30 @@ describe("bottles", () => {
   });
 });
 
+describe("defaultStatusCount", () => {
+  const CSV = "Name,Status,Qty\nOban,,3\nJura,open,1";
+
+  test.each([
+    [0, 3],
+    [1, 2],
+    [3, 0],
+  ])("with %i of 3 on the shelf is %i", async (storedCount, expected) => {
+    const entries = Array.from({ length: storedCount }, () =>
+      buildEntry({ name: "Oban" }),
+    );
+    expect((await planSheet(CSV, { entries })).defaultStatusCount).toBe(
+      expected,
+    );
+  });
+
+  test("follows the selection", async () => {
+    const plan = await planSheet(CSV);
+    expect(
+      restrictPlan(plan, new Set([plan.entries[0].key])).defaultStatusCount,
+    ).toBe(1);
+  });
+});
+
 describe("tastings", () => {
   const CSV = "Name,Date,Rating,Nose\nTalisker 10,2026-06-01,85,Smoke";
   const [entry, twin] = [buildEntry(), buildEntry()];

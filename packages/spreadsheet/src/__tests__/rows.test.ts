@@ -135,7 +135,6 @@ test("rows without a known status take the chosen one", async () => {
       { draft: { status: "open" } },
       { draft: { status: "finished", notes: "Status: lent" } },
     ],
-    defaultStatusCount: 2,
   });
 });
 
