@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { buildEntry } from "@valinch/collection/test-builders";
+import { buildEntries, buildEntry } from "@valinch/collection/test-builders";
 import { expect, test } from "./support/fixtures";
 import { openScreen, SCREENS } from "./support/screens";
 import { findClippedTexts, scaleText } from "./support/text-layout";
@@ -37,6 +37,16 @@ for (const screen of SCREENS) {
   });
 }
 
+test("the browser's Back closes only the sheet", async ({ app, page }) => {
+  await app.launch({ entries: [buildEntry()] });
+  await app.openEntry("Talisker 10");
+  await app.press("Change status");
+  await app.expectText("Still sealed");
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(app.findByRole("heading", "Talisker 10")).toBeVisible();
+});
+
 test.describe("by keyboard", () => {
   const entry = buildEntry({ status: "open", fillLevel: 60 });
 
@@ -52,6 +62,22 @@ test.describe("by keyboard", () => {
     await app.launch({ entries: [entry] }, `/tastings/new?entryId=${entry.id}`);
     await app.findByRole("slider", "Rating").press("End");
     await expect(app.getField("Rating")).toHaveValue("100");
+  });
+
+  test("Tab visits the rows of a long shelf in order", async ({
+    app,
+    page,
+  }) => {
+    await app.launch({ entries: buildEntries(100) });
+    await app.waitForGestures();
+    await app.findByRole("button", /^Bottle 100,/).focus();
+    for (let number = 99; number >= 60; number -= 1) {
+      const row = app.findByRole("button", `Bottle ${number}, not rated`);
+      await page.keyboard.press("Tab");
+      await row.waitFor();
+      await page.keyboard.press("Tab");
+      await expect(row).toBeFocused();
+    }
   });
 
   test("a chip responds to Space", async ({ app }) => {

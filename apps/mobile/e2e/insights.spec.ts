@@ -5,7 +5,7 @@ test.beforeEach(({ app }) => app.launch({}, "/insights?sample"));
 test("a spending figure leads to the bottles paid in that currency", async ({
   app,
 }) => {
-  await app.press(/^Paid in EUR/i);
+  await app.press(/^Shelf cost, EUR/i);
   await expect(app.entryRows).toHaveText([/^Càrn Mòr.*€54\.90/]);
 });
 
@@ -28,4 +28,14 @@ test("two bottles are compared side by side", async ({ app }) => {
   await app.openEntry("Lagavulin 16 Year Old");
   await app.openEntry("Talisker 10 Year Old");
   await expect(app.getText(/^(43|45\.8)%$/)).toHaveText(["43%", "45.8%"]);
+});
+
+test("a double tap adds one recommendation, not the one that replaces it", async ({
+  app,
+}) => {
+  await app
+    .findByRole("button", "Add Laphroaig 10 to wishlist")
+    .dblclick({ delay: 150 });
+  await app.expectText("Laphroaig 10 added to Wishlist");
+  expect((await app.readStoredState()).entries).toHaveLength(9);
 });

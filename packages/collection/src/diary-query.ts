@@ -1,4 +1,7 @@
-import { createSearchKey, tokenizeText } from "@valinch/text/search-text";
+import {
+  createSearchKey,
+  tokenizeSearchQuery,
+} from "@valinch/text/search-text";
 import { getMonthKey } from "./local-date";
 import { memoizeByIdentity } from "./memoize";
 import { memoizeByRecords } from "./memoize-records";
@@ -53,7 +56,7 @@ export function queryDiary(
   { query, region }: DiaryFilter,
 ): readonly Tasting[] {
   const sortedTastings = sortTastingsNewestFirst(tastings);
-  const tokens = tokenizeText(query);
+  const tokens = tokenizeSearchQuery(query);
   if (tokens.length === 0 && region === null) return sortedTastings;
 
   const matches: Tasting[] = [];

@@ -11,7 +11,6 @@ import {
   replaceRecord,
   type Operation,
 } from "./operation";
-import { findEntry } from "./record-index";
 import { err, ok } from "./result";
 import {
   entryDraftSchema,
@@ -46,7 +45,7 @@ export function updateEntry(
   changes: Partial<EntryDraft>,
 ): Operation<EntryChange> {
   return (state, { now }) => {
-    const before = findEntry(state.entries, entryId);
+    const before = state.entries.find(({ id }) => id === entryId);
     if (!before) return err({ code: "not-found" });
     const validated = validateFields(entryDraftSchema, {
       ...before,
@@ -72,7 +71,7 @@ export function changeEntryStatus(
   status: EntryStatus,
 ): Operation<EntryChange> {
   return (state, context) => {
-    const entry = findEntry(state.entries, entryId);
+    const entry = state.entries.find(({ id }) => id === entryId);
     if (!entry) return err({ code: "not-found" });
     return updateEntry(
       entryId,
@@ -87,7 +86,7 @@ export function revertStatusChange({
   after,
 }: EntryChange): Operation<EntryChange> {
   return (state, context) => {
-    const current = findEntry(state.entries, before.id);
+    const current = state.entries.find(({ id }) => id === before.id);
     if (current?.updatedAt !== after.updatedAt) {
       return updateEntry(before.id, pickStatusFields(before))(state, context);
     }

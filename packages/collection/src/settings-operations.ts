@@ -45,11 +45,14 @@ export function updatePreferences(
 export function setEntitlement(entitlement: Entitlement | null): Operation {
   return (state, context) => {
     if (entitlement === null) {
-      return updateSettings({
-        isPro: false,
-        proExpiresAt: null,
-        proProductId: null,
-      })(state, context);
+      // The end date stays, so that Settings can say when Pro ended.
+      const proExpiresAt = isProActive(state.settings, context.now)
+        ? context.now.toISOString()
+        : state.settings.proExpiresAt;
+      return updateSettings({ isPro: false, proExpiresAt, proProductId: null })(
+        state,
+        context,
+      );
     }
     const expiresAt = new Date(entitlement.expiresAt);
     return updateSettings({

@@ -1,19 +1,15 @@
-import * as z from "zod/mini";
-import { idSchema, timestampSchema } from "./field-schemas";
+export type AppearancePreference = "system" | "light" | "dark";
 
-export const settingsSchema = z.object({
-  ageConfirmedAt: z.nullable(timestampSchema),
-  isPro: z.boolean(),
-  proExpiresAt: z.nullable(timestampSchema),
-  proProductId: z.nullable(z.string()),
+export type Settings = Readonly<{
+  ageConfirmedAt: string | null;
+  isPro: boolean;
+  proExpiresAt: string | null;
+  proProductId: string | null;
   /** Null until the age gate is confirmed. */
-  installId: z.nullable(idSchema),
-  asksMonthKey: z.string(),
-  asksUsedThisMonth: z.int(),
-  appearance: z.enum(["system", "light", "dark"]),
+  installId: string | null;
+  asksMonthKey: string;
+  asksUsedThisMonth: number;
+  appearance: AppearancePreference;
   /** Null means the device's currency. */
-  defaultCurrency: z.nullable(z.string()),
-});
-
-export type Settings = Readonly<z.infer<typeof settingsSchema>>;
-export type AppearancePreference = Settings["appearance"];
+  defaultCurrency: string | null;
+}>;

@@ -3,7 +3,7 @@ import {
   createSearchKey,
   createSortKey,
   matchesTokens,
-  tokenizeText,
+  tokenizeSearchQuery,
 } from "@valinch/text/search-text";
 import { getEffectiveFillLevel, type EntryStatus } from "./entry-status";
 import { groupByKey } from "./group-by";
@@ -129,7 +129,7 @@ export function searchEntries(
   entries: readonly ShelfEntry[],
   query: string,
 ): readonly ShelfEntry[] {
-  const tokens = tokenizeText(query);
+  const tokens = tokenizeSearchQuery(query);
   return tokens.length === 0
     ? entries
     : entries.filter((entry) =>

@@ -23,13 +23,13 @@ function parseResponse(status: number, bodyText: string): AskOutcome {
 }
 
 export function createHttpGuideClient(baseUrl: string) {
-  const url = baseUrl.replace(/\/+$/, "") + ASK_PATH;
   return {
     /** Never rejects. The caller owns the timer: aborting `signal` gives "timeout". */
     async ask(
       { whiskyName, question, installId, pro }: AskRequest,
       signal: AbortSignal,
     ): Promise<AskOutcome> {
+      const url = baseUrl.replace(/\/+$/, "") + ASK_PATH;
       try {
         const response = await fetch(url, {
           method: "POST",

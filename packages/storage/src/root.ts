@@ -1,48 +1,61 @@
 import { parseJson } from "@valinch/collection/json";
 import { err, ok, type Result } from "@valinch/collection/result";
-import { settingsSchema } from "@valinch/collection/settings";
-import * as z from "zod/mini";
+import type { Settings } from "@valinch/collection/settings";
+import type { TableName } from "./storage-keys";
 
-export const STORAGE_VERSION = 1;
+export interface PageReference {
+  key: string;
+  textLength: number;
+}
+
+export interface Root {
+  settings: Settings;
+  pages: Record<TableName, PageReference[]>;
+  /** Keys whose text is damaged. They are kept until all data is deleted. */
+  damagedKeys: string[];
+  /** Keys whose read threw. They are kept as well, and retried at every load. */
+  unreadKeys: string[];
+}
+
+interface RootEnvelope {
+  version: number;
+  checksum: number;
+  root: Root;
+}
+
+const STORAGE_VERSION = 1;
 
 // On iOS, a value that shrinks to 1,024 characters or fewer loses its file before the manifest is saved.
 const ROOT_MIN_LENGTH = 1100;
 
-const pageReferencesSchema = z.array(
-  z.object({ key: z.string(), textLength: z.int() }),
-);
-const versionSchema = z.object({ version: z.int() });
-
-const rootSchema = z.object({
-  settings: settingsSchema,
-  pages: z.object({
-    entries: pageReferencesSchema,
-    tastings: pageReferencesSchema,
-    asks: pageReferencesSchema,
-  }),
-  /** Keys whose text is damaged. They are kept until all data is deleted. */
-  damagedKeys: z.array(z.string()),
-  /** Keys whose read threw. They are kept as well, and retried at every load. */
-  unreadKeys: z.array(z.string()),
-});
-
-export type Root = z.infer<typeof rootSchema>;
-export type PageReference = Root["pages"]["entries"][number];
+/** Detects a changed page key, which a schema would accept and the next sweep would turn into data loss. */
+function computeChecksum(root: Root): number {
+  const text = JSON.stringify(root);
+  let checksum = 0;
+  for (let index = 0; index < text.length; index += 1)
+    checksum = (Math.imul(checksum, 31) + text.charCodeAt(index)) | 0;
+  return checksum;
+}
 
 export function serializeRoot(root: Root): string {
-  return JSON.stringify({ version: STORAGE_VERSION, ...root }).padEnd(
-    ROOT_MIN_LENGTH,
-  );
+  const envelope: RootEnvelope = {
+    version: STORAGE_VERSION,
+    checksum: computeChecksum(root),
+    root,
+  };
+  return JSON.stringify(envelope).padEnd(ROOT_MIN_LENGTH);
 }
 
 export function parseRoot(
   text: string,
 ): Result<Root, "newer-version" | "damaged"> {
-  const json = parseJson(text);
-  const version = versionSchema.safeParse(json).data?.version ?? 0;
+  const {
+    version = 0,
+    checksum,
+    root,
+  }: Partial<RootEnvelope> = parseJson(text) ?? {};
   if (version > STORAGE_VERSION) return err("newer-version");
-  const root = rootSchema.safeParse(json);
-  return root.success ? ok(root.data) : err("damaged");
+  return root && checksum === computeChecksum(root) ? ok(root) : err("damaged");
 }
 
 export function listReferencedKeys({

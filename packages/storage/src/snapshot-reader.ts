@@ -26,9 +26,9 @@ async function readTables(
   getSources: (table: TableName) => readonly PageSource[],
 ) {
   const tables = await Promise.all([
-    readTable(store, getSources("entries"), shelfEntrySchema),
-    readTable(store, getSources("tastings"), tastingSchema),
-    readTable(store, getSources("asks"), guideAskSchema),
+    readTable(store, getSources("entries"), () => shelfEntrySchema),
+    readTable(store, getSources("tastings"), () => tastingSchema),
+    readTable(store, getSources("asks"), () => guideAskSchema),
   ]);
   const [entries, tastings, asks] = tables;
   return {

@@ -21,7 +21,7 @@ export interface TableContents<Item> {
 function parsePage<Item>(
   text: string,
   source: PageSource,
-  schema: ZodMiniType<Item>,
+  getSchema: () => ZodMiniType<Item>,
 ): { records: Item[]; isIntact: boolean } {
   const json = parseJson(text);
   // Records are validated before they are written. Validating 30,000 again would add seconds to a launch on Hermes.
@@ -32,7 +32,7 @@ function parsePage<Item>(
     ? json
     : text.split(/,?\n/).map(parseJson);
   const records = candidates.flatMap((candidate) => {
-    const parsed = schema.safeParse(candidate);
+    const parsed = getSchema().safeParse(candidate);
     return parsed.success ? [parsed.data] : [];
   });
   return {
@@ -44,10 +44,11 @@ function parsePage<Item>(
   };
 }
 
+/** `getSchema` is called only for a suspect page, so a normal launch never loads zod. */
 export async function readTable<Item>(
   store: KeyValueStore,
   sources: readonly PageSource[],
-  schema: ZodMiniType<Item>,
+  getSchema: () => ZodMiniType<Item>,
 ): Promise<TableContents<Item>> {
   const results = await Promise.all(
     sources.map(async (source) => {
@@ -56,7 +57,7 @@ export async function readTable<Item>(
         return {
           key: source.key,
           textLength: text.length,
-          ...parsePage(text, source, schema),
+          ...parsePage(text, source, getSchema),
         };
       } catch {
         return {

@@ -2,6 +2,7 @@ const NON_ASCII_CHARACTER = /[^\x20-\x7e]/g;
 const APOSTROPHES = /['`’‘ʼ´]/g;
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[^a-z0-9\u00c0-\u1fff\u3005-\uffff]+/g;
+const AGE_ABBREVIATION = /(\d)\s?(?:y\.?o|yrs?)\b/gi;
 const DIGIT_RUN = /\d+/g;
 const SORT_KEY_DIGIT_COUNT = 12;
 
@@ -48,6 +49,11 @@ export function normalizeText(text: string): string {
 export function tokenizeText(text: string): string[] {
   const normalized = normalizeText(text);
   return normalized === "" ? [] : normalized.split(" ");
+}
+
+/** Tokenises a search query, reading "16yo" and "16 yrs" as "16". */
+export function tokenizeSearchQuery(query: string): string[] {
+  return tokenizeText(query.replace(AGE_ABBREVIATION, "$1"));
 }
 
 /**

@@ -29,6 +29,9 @@
       textarea {
         field-sizing: content;
       }
+      :has(> [style*="reading-order"]) {
+        reading-flow: source-order;
+      }
       :focus-visible {
         outline-offset: -2px;
       }

@@ -112,8 +112,9 @@ export function generateCollection(
     };
   }
 
-  return createRecords(
-    Array.from({ length: entryCount }, generateBottle),
-    context,
+  // Entries are stored in the order in which they were added.
+  const bottles = Array.from({ length: entryCount }, generateBottle).sort(
+    (left, right) => right.addedDaysAgo - left.addedDaysAgo,
   );
+  return createRecords(bottles, context);
 }

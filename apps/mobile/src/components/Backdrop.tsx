@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
+import { acceptTap } from "@/lib/double-tap";
 
 /** Not focusable: every sheet and dialog has its own close button. */
 export function Backdrop({ onPress }: { onPress: () => void }) {
@@ -8,7 +9,7 @@ export function Backdrop({ onPress }: { onPress: () => void }) {
     <View
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
+      onResponderRelease={(event) => acceptTap(event.nativeEvent) && onPress()}
       style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
     />
   );

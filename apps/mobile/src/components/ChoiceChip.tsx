@@ -6,23 +6,24 @@ import { Touchable } from "./Touchable";
 
 interface ChoiceChipProps {
   label: string;
-  isSelected: boolean;
+  "aria-label"?: string;
+  isSelected?: boolean;
   onPress: () => void;
-  role?: "radio" | "checkbox";
+  role?: "radio" | "checkbox" | "button";
 }
 
 export function ChoiceChip({
   label,
   isSelected,
-  onPress,
   role = "radio",
+  ...touchableProps
 }: ChoiceChipProps) {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
-      onPress={onPress}
+      {...touchableProps}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>

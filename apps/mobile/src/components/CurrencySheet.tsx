@@ -1,4 +1,5 @@
 import { CURRENCIES } from "@valinch/collection/currencies";
+import { compareStrings } from "@valinch/text/search-text";
 import { OptionSheet } from "./OptionSheet";
 
 interface CurrencySheetProps {
@@ -7,11 +8,20 @@ interface CurrencySheetProps {
   onClosed: () => void;
 }
 
+const COMMON_CURRENCY_COUNT = 4;
+
+function listCommonThenAlphabetical() {
+  const others = CURRENCIES.slice(COMMON_CURRENCY_COUNT).sort((left, right) =>
+    compareStrings(left.name, right.name),
+  );
+  return [...CURRENCIES.slice(0, COMMON_CURRENCY_COUNT), ...others];
+}
+
 export function CurrencySheet(props: CurrencySheetProps) {
   return (
     <OptionSheet
       title="Currency"
-      options={CURRENCIES.map(({ code, name }) => ({
+      options={listCommonThenAlphabetical().map(({ code, name }) => ({
         value: code,
         title: `${name} (${code})`,
       }))}

@@ -8,6 +8,7 @@ interface IconActionProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
+  isRepeatable?: boolean;
   variant?: "plain" | "filled" | "subtle";
 }
 
@@ -15,6 +16,7 @@ export function IconAction({
   icon,
   label,
   onPress,
+  isRepeatable,
   variant = "plain",
 }: IconActionProps) {
   const styles = useStyles();
@@ -23,6 +25,7 @@ export function IconAction({
     <Touchable
       aria-label={label}
       onPress={onPress}
+      isRepeatable={isRepeatable}
       style={[styles.button, variant === "filled" && styles.filled]}
     >
       <Glyph

@@ -11,7 +11,7 @@ export function NoMatchView({
   return (
     <MessageView
       title={`No ${subject} match`}
-      message="Try other words or another filter."
+      message="Check the spelling, or widen your search."
     >
       <ActionButton
         variant="tonal"

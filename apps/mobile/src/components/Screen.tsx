@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { hideActionToast } from "@/lib/feedback";
 import { BLURRED_SCREEN_STYLE } from "@/lib/screen-presentation";
 import { OverlayHost } from "./OverlayHost";
@@ -13,6 +13,11 @@ interface ScreenProps {
 /** The root view of a route. */
 export function Screen(props: ScreenProps) {
   const isFocused = useIsFocused();
+  const [wasFocusedOnMount] = useState(isFocused);
+  useEffect(() => {
+    if (wasFocusedOnMount) hideActionToast();
+  }, [wasFocusedOnMount]);
+
   return (
     <ScreenFrame
       style={isFocused ? undefined : BLURRED_SCREEN_STYLE}
@@ -23,7 +28,6 @@ export function Screen(props: ScreenProps) {
 
 /** A native modal covers the root's sheets and dialogs, so it hosts its own. */
 export function ModalScreen(props: ScreenProps) {
-  useEffect(() => hideActionToast(), []);
   return (
     <OverlayHost>
       <Screen {...props} />

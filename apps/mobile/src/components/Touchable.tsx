@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { acceptTap } from "@/lib/double-tap";
 import { bindKeys } from "@/lib/key-bindings";
 
 export interface TouchableProps extends Omit<
@@ -13,6 +14,8 @@ export interface TouchableProps extends Omit<
   "style" | "onPress" | "children"
 > {
   onPress: () => void;
+  /** Counts both halves of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -20,13 +23,16 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   role = "button",
   onPress,
+  isRepeatable,
   style,
   ...pressableProps
 }: TouchableProps) {
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (isRepeatable || acceptTap(event.nativeEvent)) onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       // Pressable handles the space key for the button role only.
       {...(role === "button" ? undefined : bindKeys({ " ": onPress }))}

@@ -7,6 +7,7 @@ import { useScrollToTop } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { SPACE } from "@/lib/theme/tokens";
+import { ListCell } from "./ListCell";
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top whenever this changes. */
@@ -38,6 +39,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       data={isScrolled ? data : data.slice(0, UNSCROLLED_ROW_COUNT)}
       drawDistance={isScrolled ? SCROLLED_DRAW_DISTANCE : 0}
       onScroll={({ nativeEvent }) =>

@@ -38,7 +38,7 @@ export function useEntryActions() {
     if (status === entry.status) return;
     await runWithUndo(
       changeEntryStatus(entry.id, status),
-      `Moved to ${ENTRY_STATUS_LABELS[status]}`,
+      `${entry.name} moved to ${ENTRY_STATUS_LABELS[status]}`,
     );
   }
 

@@ -5,7 +5,7 @@ import {
 } from "expo-router/react-navigation";
 import { useEffect, useRef, useState } from "react";
 import { goBack } from "@/lib/navigation";
-import { addBrowserExitGuard } from "@/lib/browser-exit-guard";
+import { addBrowserBackGuard, addUnloadGuard } from "@/lib/browser-exit-guard";
 
 export type ExitGuard = ReturnType<typeof useExitGuard>;
 
@@ -22,7 +22,11 @@ export function useExitGuard(hasUnsavedChanges: boolean) {
     else setBlockedAction(data.action);
   });
   useEffect(
-    () => (hasUnsavedChanges ? addBrowserExitGuard(goBack) : undefined),
+    () => (hasUnsavedChanges ? addBrowserBackGuard(goBack) : undefined),
+    [hasUnsavedChanges],
+  );
+  useEffect(
+    () => (hasUnsavedChanges ? addUnloadGuard() : undefined),
     [hasUnsavedChanges],
   );
 

@@ -1,4 +1,9 @@
-/** On a phone the navigator sees every exit. Returns the function that removes the guard. */
-export function addBrowserExitGuard(_onBackRequested: () => void): () => void {
+// On a phone the navigator and BackHandler see every exit. Each function returns the one that removes its guard.
+
+export function addUnloadGuard(): () => void {
+  return () => undefined;
+}
+
+export function addBrowserBackGuard(_onBack: () => void): () => void {
   return () => undefined;
 }

@@ -40,7 +40,7 @@ export function showError(message: string): void {
   showToast("error", message);
 }
 
-/** An action such as Undo belongs to the screen that offered it, so it does not follow the user into a modal. */
+/** An action such as Undo belongs to the screen that offered it, so it does not follow the user to a new one. */
 export function hideActionToast(): void {
   if (hasLatestToastAction) Toast.hide();
 }

@@ -1,3 +1,4 @@
+import { findCatalogueBottle } from "@valinch/catalogue/bottles";
 import { ENTRY_STATUS_LABELS } from "@valinch/collection/entry-status";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import { formatCount } from "@valinch/text/format-count";
@@ -14,14 +15,16 @@ export function formatStatedAge(ageYears: number | null): string {
   return ageYears === null ? "No age statement" : formatCount(ageYears, "year");
 }
 
-/** A blank age on a custom entry may just be unknown, so only a catalogue entry reads "No age statement". */
+/** A blank age may just be unknown, so it reads "No age statement" only where the catalogue says so. */
 export function formatEntryAge({
   ageYears,
   catalogueId,
 }: Pick<ShelfEntry, "ageYears" | "catalogueId">): string | null {
-  return ageYears === null && catalogueId === null
-    ? null
-    : formatStatedAge(ageYears);
+  const isUnknown =
+    ageYears === null &&
+    (catalogueId === null ||
+      findCatalogueBottle(catalogueId)?.ageYears !== null);
+  return isUnknown ? null : formatStatedAge(ageYears);
 }
 
 export function formatAbv(abv: number | null): string | null {

@@ -1,5 +1,7 @@
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import { getDeviceLocale } from "./device-locale";
+import { formatDate } from "./format-date";
+import { joinFacts } from "./format-entry";
 
 // Constructing an Intl.NumberFormat is a native call on Hermes.
 const formatters = new Map<string, Intl.NumberFormat>();
@@ -26,4 +28,14 @@ export function formatPricePaid({
   currency,
 }: Pick<ShelfEntry, "pricePaid" | "currency">): string | null {
   return pricePaid === null ? null : formatMoney(pricePaid, currency);
+}
+
+/** "£42 · bought 5 Jan 2027" */
+export function formatPurchase(
+  entry: Pick<ShelfEntry, "pricePaid" | "currency" | "purchaseDate">,
+): string {
+  return joinFacts([
+    formatPricePaid(entry),
+    entry.purchaseDate && `bought ${formatDate(entry.purchaseDate)}`,
+  ]);
 }

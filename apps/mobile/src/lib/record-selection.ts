@@ -19,6 +19,7 @@ import {
 import { isOnShelf, listShelfByRegion } from "@valinch/insights/shelf-regions";
 import { listSpending } from "@valinch/insights/spending";
 import { listTastingsMentioning } from "@valinch/insights/tasting-flavours";
+import { compareStrings } from "@valinch/text/search-text";
 import { router } from "expo-router";
 import { formatPeriod } from "./format-date";
 
@@ -65,6 +66,19 @@ export function selectRecords(
     };
   }
 
+  function selectPurchases(
+    title: string,
+    group?: { entryIds: readonly string[] },
+  ) {
+    const purchases = selectByIds(title, group).entries;
+    return {
+      title,
+      entries: purchases.sort((left, right) =>
+        compareStrings(right.purchaseDate ?? "", left.purchaseDate ?? ""),
+      ),
+    };
+  }
+
   switch (figure) {
     case "on-shelf":
       return {
@@ -89,13 +103,16 @@ export function selectRecords(
       const spending = listSpending(entries).find(
         (candidate) => candidate.currency === currency,
       );
-      if (value === "onShelf" || value === "allTime")
-        return selectByIds(`Paid in ${currency}`, spending?.[value]);
+      if (value === "onShelf")
+        return selectPurchases(`Shelf cost, ${currency}`, spending?.onShelf);
+      if (value === "allTime")
+        return selectPurchases(`Purchases, ${currency}`, spending?.allTime);
       const period = spending?.timeline.periods.find(
         ({ key }) => key === value,
       );
       return (
-        period && selectByIds(`Bought in ${formatPeriod(period.key)}`, period)
+        period &&
+        selectPurchases(`Bought in ${formatPeriod(period.key)}`, period)
       );
     }
     case "tastings":

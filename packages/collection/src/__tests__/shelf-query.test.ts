@@ -99,3 +99,10 @@ describe("getLastRating", () => {
     ).toBe(91);
   });
 });
+
+test("searchEntries reads an abbreviated age", () => {
+  const match = buildEntry({ name: "Lagavulin 16 Year Old" });
+  expect(searchEntries([buildEntry(), match], "lagavulin 16yo")).toEqual([
+    match,
+  ]);
+});

@@ -32,6 +32,11 @@ const FAULTS = {
   "missing page": (store, key) => store.values.delete(key),
   "unreadable page": failReadsOf,
   "truncated root": (store) => store.values.set(ROOT_KEY, '{"version":1,"sett'),
+  "changed page key in the root": (store, key) =>
+    store.values.set(
+      ROOT_KEY,
+      store.values.get(ROOT_KEY).replace(key, `${key.slice(0, -1)}x`),
+    ),
   "missing root": (store) => store.values.delete(ROOT_KEY),
   "unreadable root": (store) => failReadsOf(store, ROOT_KEY),
 };
@@ -59,7 +64,7 @@ describe.each(Object.keys(FAULTS))("with a %s", (faultName) => {
 });
 
 describe("repair", () => {
-  test.each(["truncated root", "missing root"])(
+  test.each(["truncated root", "changed page key in the root", "missing root"])(
     "recovers every record after a %s",
     async (faultName) => {
       const { store, storage } = await openWithFault(faultName);

@@ -61,6 +61,7 @@ describe("entry form", () => {
         nativeEvent: { layout: { x: 0, y: 0, width: 358, height: 440 } },
       });
     }
+    await advanceTime(500);
     fireEvent.press(
       await screen.findByTestId("react-native-paper-dates-day-2027-0-8"),
     );

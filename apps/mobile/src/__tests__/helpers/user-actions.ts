@@ -10,7 +10,7 @@ export function advanceTime(durationMs = SETTLE_DURATION_MS) {
 
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
+  await act(async () => void fireEvent.press(control, { nativeEvent: {} }));
   await advanceTime(0);
 }
 
@@ -22,8 +22,8 @@ export function pressButton(name) {
 export async function pressButtonTwice(name) {
   const button = await screen.findByRole("button", { name });
   await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(button, { nativeEvent: {} });
+    fireEvent.press(button, { nativeEvent: {} });
   });
   await advanceTime(0);
 }

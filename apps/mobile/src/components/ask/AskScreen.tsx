@@ -4,6 +4,9 @@ import {
   sortAsksNewestFirst,
 } from "@valinch/collection/ask-operations";
 import type { GuideAsk } from "@valinch/collection/guide-ask";
+import { useEffect, useRef } from "react";
+import { useWindowDimensions, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useAsk } from "@/hooks/use-ask";
 import { useCollection } from "@/hooks/use-collection";
 import { useOperation } from "@/hooks/use-operation";
@@ -21,6 +24,8 @@ import { AskCard } from "./AskCard";
 import { AskForm } from "./AskForm";
 
 const INITIAL_ASK_COUNT = 10;
+/** The bars, plus the first lines of the newest answer. */
+const RESERVED_HEIGHT = 400;
 
 export function AskScreen({ whiskyName }: { whiskyName?: string }) {
   const { isOffline, sendQuestion } = useAsk();
@@ -30,6 +35,20 @@ export function AskScreen({ whiskyName }: { whiskyName?: string }) {
     asks,
     INITIAL_ASK_COUNT,
   );
+
+  const { height } = useWindowDimensions();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const formEndRef = useRef(0);
+
+  const hasNewResult = isOffline || asks[0]?.state === "pending";
+
+  // On a small phone the result appears below the fold.
+  useEffect(() => {
+    if (hasNewResult)
+      scrollRef.current?.scrollTo({
+        y: Math.max(0, formEndRef.current + RESERVED_HEIGHT - height),
+      });
+  }, [hasNewResult, height]);
 
   async function deleteFromHistory(ask: GuideAsk): Promise<void> {
     const result = await runOperation(deleteAsk(ask.id));
@@ -46,12 +65,17 @@ export function AskScreen({ whiskyName }: { whiskyName?: string }) {
         title="Ask the guide"
         trailing={<UsageCounter limit="asks" />}
       />
-      <KeyboardScrollBody>
+      <KeyboardScrollBody ref={scrollRef}>
         <Notice
           icon={ShieldCheckIcon}
           text="Only the whisky name and your question are sent, with a random ID and whether you have Pro, to count questions. Your shelf and notes stay here."
         />
         <AskForm fixedWhiskyName={whiskyName} onSubmit={sendQuestion} />
+        <View
+          onLayout={(event) =>
+            (formEndRef.current = event.nativeEvent.layout.y)
+          }
+        />
         {isOffline && (
           <Notice
             isError

@@ -18,6 +18,7 @@ interface BottleGraphicProps {
   caskType?: string | null;
 }
 
+const MIN_HEIGHT_FOR_HIGHLIGHT = 80;
 const UNKNOWN_OPEN_LEVEL = 70;
 const SHERRY_CASK = /sherry|oloroso|xim[eé]nez|\bpx\b|\bport\b/i;
 const BOURBON_CASK = /bourbon|refill/i;
@@ -93,12 +94,14 @@ export function BottleGraphic({
             stroke={colors.glassOutline}
             strokeWidth={1 / scale}
           />
-          <Path
-            d={shape.highlight}
-            stroke={colors.glassHighlight}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-          />
+          {height >= MIN_HEIGHT_FOR_HIGHLIGHT && (
+            <Path
+              d={shape.highlight}
+              stroke={colors.glassHighlight}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+            />
+          )}
           {status !== "finished" && (
             <Path
               d={isSealed ? shape.seal : shape.cork}

@@ -21,14 +21,18 @@ export function RatingPlot({
       toPlotX(points[index + 1]?.position ?? position, width) -
       toPlotX(position, width),
   }));
+  const firstX = toPlotX(points[0]?.position ?? 0, width);
+  const lastX = toPlotX(points.at(-1)?.position ?? 1, width);
 
   return (
     <LineChart
       data={data}
       width={width}
       height={PLOT_HEIGHT}
-      initialSpacing={toPlotX(points[0]?.position ?? 0, width)}
-      endSpacing={width - toPlotX(points.at(-1)?.position ?? 1, width)}
+      initialSpacing={firstX}
+      // The shaded area ignores per-point spacing, and ends where this mean spacing puts it.
+      spacing={(lastX - firstX) / Math.max(1, points.length - 1)}
+      endSpacing={width - lastX}
       maxValue={ratingAxis.maximum - ratingAxis.minimum}
       disableScroll
       noOfSections={ratingAxis.ticks.length - 1}

@@ -8,7 +8,6 @@ import { useRuntime } from "@/contexts/runtime-context";
 import { useDefaultCurrency } from "@/hooks/use-default-currency";
 import { useInitialEntry } from "@/hooks/use-initial-record";
 import { useOperation } from "@/hooks/use-operation";
-import { showSuccess } from "@/lib/feedback";
 import { openEntry } from "@/lib/navigation";
 import { clearFiltersHiding } from "@/stores/filter-store";
 import { FormScreen } from "../form/FormScreen";

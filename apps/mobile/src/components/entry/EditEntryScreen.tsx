@@ -5,7 +5,6 @@ import type { EntryDraft, ShelfEntry } from "@valinch/collection/shelf-entry";
 import { formatCount } from "@valinch/text/format-count";
 import { useCollection } from "@/hooks/use-collection";
 import { useOperation } from "@/hooks/use-operation";
-import { showSuccess } from "@/lib/feedback";
 import { DeleteAction } from "../form/DeleteAction";
 import { FormScreen } from "../form/FormScreen";
 import { EntryFields } from "./EntryFields";

@@ -18,7 +18,8 @@ import { ChipGroup } from "../ChipGroup";
 import { ChoiceChip } from "../ChoiceChip";
 import { useBoundField } from "../form/form-contexts";
 import { Sheet } from "../Sheet";
-import { TextAction } from "../TextAction";
+
+const VISIBLE_CHIP_COUNT = 7;
 
 /** Chips that add and remove words in the surrounding text field. */
 export function FlavourChips({
@@ -61,13 +62,10 @@ export function FlavourChips({
   );
 
   return (
-    <View style={styles.row}>
-      <View style={styles.suggestions}>
-        <ChipGroup role="group" label="Flavour words" isScrollable>
-          {chips.map(renderChip)}
-        </ChipGroup>
-      </View>
-      <TextAction
+    <ChipGroup role="group" label="Flavour words">
+      {chips.slice(0, VISIBLE_CHIP_COUNT).map(renderChip)}
+      <ChoiceChip
+        role="button"
         label="More…"
         aria-label="More flavour words"
         onPress={() => setIsVocabularyOpen(true)}
@@ -91,13 +89,11 @@ export function FlavourChips({
           }
         </Sheet>
       )}
-    </View>
+    </ChipGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  suggestions: { flex: 1, marginLeft: -SPACE.lg, paddingHorizontal: SPACE.lg },
   section: {
     gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,

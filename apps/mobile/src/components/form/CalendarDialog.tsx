@@ -3,10 +3,12 @@ import {
   toLocalDate,
   type LocalDate,
 } from "@valinch/collection/local-date";
+import { useEffect, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 import { Calendar, enGB, registerTranslation } from "react-native-paper-dates";
 import { createThemedStyles } from "@/hooks/use-colors";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/lib/double-tap";
 import { RADIUS, SPACE } from "@/lib/theme/tokens";
 import { Backdrop } from "../Backdrop";
 import { Overlay } from "../Overlay";
@@ -47,13 +49,23 @@ export function CalendarDialog({
     },
   };
 
+  // The second half of a double tap on the date field must not pick a day.
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setAcceptsTaps(true),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Overlay label={label} onClose={onClose}>
       <View style={styles.container}>
         <Backdrop onPress={onClose} />
         <ScrollView style={styles.dialog}>
           <OverlayHeader title={label} onClose={onClose} />
-          <View style={styles.calendar}>
+          <View style={[styles.calendar, !acceptsTaps && styles.inert]}>
             <ThemeProvider theme={calendarTheme}>
               <Calendar
                 mode="single"
@@ -87,5 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  inert: { pointerEvents: "box-only" },
   calendar: { height: CALENDAR_HEIGHT },
 }));

@@ -11,7 +11,8 @@ interface DeleteActionProps {
   subject: "Bottle" | "Tasting";
   consequence: string;
   operation: Operation;
-  exitGuard: ExitGuard;
+  /** Omitted on a detail screen, which closes by itself. */
+  exitGuard?: ExitGuard;
 }
 
 /** A delete button that asks for confirmation first. */
@@ -29,7 +30,7 @@ export function DeleteAction({
     const result = await runOperation(operation);
     if (!result.ok) return;
     showSuccess(`${subject} deleted`);
-    exitGuard.exitScreen();
+    exitGuard?.exitScreen();
   }
 
   return (

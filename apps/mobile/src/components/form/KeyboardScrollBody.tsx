@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "@/lib/keyboard-views";
 import { SPACE } from "@/lib/theme/tokens";
@@ -8,14 +8,17 @@ const FIELD_CLEARANCE = 72;
 
 /** `footerHeight` is the height of a footer that rises with the keyboard. */
 export function KeyboardScrollBody({
+  ref,
   footerHeight = 0,
   children,
 }: {
+  ref?: ComponentProps<typeof KeyboardAwareScrollView>["ref"];
   footerHeight?: number;
   children: ReactNode;
 }) {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { acceptTap } from "@/lib/double-tap";
 
 export interface ScrubHandlers {
   /** Called during a drag. `x` is relative to the parent's left edge. */
@@ -23,7 +24,9 @@ export function ScrubGestures({ onScrub, onScrubEnd }: ScrubHandlers) {
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(SCROLL_THRESHOLD)
-      .onStart(({ x }) => onScrubEnd(x)),
+      .onStart(({ x, absoluteX, absoluteY }) => {
+        if (acceptTap({ pageX: absoluteX, pageY: absoluteY })) onScrubEnd(x);
+      }),
   );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

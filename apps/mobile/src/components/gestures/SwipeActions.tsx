@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useId, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { createStore, useStore } from "zustand";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
 import { NotebookPenIcon, PencilIcon, type IconComponent } from "@/lib/icons";
 import { SPACE } from "@/lib/theme/tokens";
@@ -23,6 +24,9 @@ interface SwipeFrameProps extends SwipeHandlers {
 }
 
 const ACTION_WIDTH = 96;
+
+/** Holds the id of the one row whose actions are showing. */
+const revealedRow = createStore(() => "");
 
 function SwipeFrame({
   revealedEntryId,
@@ -101,7 +105,17 @@ export function SwipeActions({
   onEdit,
   children,
 }: SwipeHandlers & { entryId: string; children: ReactNode }) {
-  const [isRevealed, setIsRevealed] = useState(false);
+  const rowId = useId();
+  const isRevealed = useStore(
+    revealedRow,
+    (revealedRowId) => revealedRowId === rowId,
+  );
+
+  function setIsRevealed(shouldReveal: boolean): void {
+    if (shouldReveal) revealedRow.setState(rowId);
+    else if (revealedRow.getState() === rowId) revealedRow.setState("");
+  }
+
   return (
     <SlotContext value={children}>
       <SwipeFrame

@@ -1,8 +1,7 @@
 import type { ReadEntry } from "@valinch/spreadsheet/reading";
 import { usePagedItems } from "@/hooks/use-paged-items";
-import { formatDate } from "@/lib/format-date";
 import { formatEntryFacts, formatStatus, joinFacts } from "@/lib/format-entry";
-import { formatPricePaid } from "@/lib/format-money";
+import { formatPurchase } from "@/lib/format-money";
 import { ActionButton } from "../ActionButton";
 import { EntryBottle } from "../bottle/EntryBottle";
 import { MenuRow } from "../MenuRow";
@@ -29,8 +28,7 @@ export function BottlesSection({ entries }: { entries: readonly ReadEntry[] }) {
             title={draft.name}
             description={joinFacts([
               formatEntryFacts(draft),
-              formatPricePaid(draft),
-              draft.purchaseDate && `bought ${formatDate(draft.purchaseDate)}`,
+              formatPurchase(draft),
             ])}
           >
             <StatusBadge status={draft.status} label={formatStatus(draft)} />

@@ -8,7 +8,12 @@ import { Panel, PanelList } from "../Panel";
 import { SelectableRow } from "./SelectableRow";
 import type { ChoicesProps } from "./use-reading";
 
-export function ImportQuestions({ reading, choices, onChange }: ChoicesProps) {
+export function ImportQuestions({
+  reading,
+  choices,
+  onChange,
+  defaultStatusCount,
+}: ChoicesProps & { defaultStatusCount: number }) {
   return (
     <>
       {reading.questions.map(
@@ -33,9 +38,9 @@ export function ImportQuestions({ reading, choices, onChange }: ChoicesProps) {
           </PanelList>
         ),
       )}
-      {reading.defaultStatusCount > 0 && (
+      {defaultStatusCount > 0 && (
         <Panel>
-          <AppText variant="bodyMedium">{`Status for the ${formatCount(reading.defaultStatusCount, "bottle")} without one`}</AppText>
+          <AppText variant="bodyMedium">{`Status for the ${formatCount(defaultStatusCount, "bottle")} without one`}</AppText>
           <StatusChips
             value={choices.defaultStatus ?? "owned"}
             onChange={(defaultStatus) =>

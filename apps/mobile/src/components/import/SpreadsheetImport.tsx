@@ -102,6 +102,7 @@ export function SpreadsheetImport({
           />
         )}
         <ImportQuestions
+          defaultStatusCount={plan.defaultStatusCount}
           reading={reading}
           choices={choices}
           onChange={setChoices}

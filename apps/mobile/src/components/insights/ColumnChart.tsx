@@ -1,7 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
+import { useLayoutWidth } from "@/hooks/use-layout-width";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/tokens";
 import { AppText } from "../AppText";
 import { Touchable } from "../Touchable";
@@ -22,45 +23,56 @@ export function ColumnChart({ columns }: { columns: readonly ChartColumn[] }) {
   const styles = useStyles();
   const { whisky } = useColors();
   const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, handleLayout] = useLayoutWidth();
+  const [contentWidth, setContentWidth] = useState(0);
   const maxAmount = Math.max(...columns.map(({ amount }) => amount)) || 1;
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() =>
-        scrollRef.current?.scrollToEnd({ animated: false })
-      }
-      contentContainerStyle={styles.content}
-    >
-      {columns.map(({ label, amount, amountText, description, onPress }) => (
-        <Touchable
-          key={label}
-          aria-label={description}
-          onPress={onPress}
-          style={styles.column}
-        >
-          <View style={styles.plot}>
-            <AppText variant="label">{amount > 0 && amountText}</AppText>
-            <LinearGradient
-              colors={[whisky.top, whisky.bottom]}
-              style={[
-                styles.bar,
-                { height: Math.ceil((amount / maxAmount) * MAX_BAR_HEIGHT) },
-              ]}
-            />
-          </View>
-          <AppText
-            variant="caption"
-            tone="muted"
-            isCentered
-            style={styles.label}
+    <>
+      <ScrollView
+        onLayout={handleLayout}
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => {
+          setContentWidth(width);
+          scrollRef.current?.scrollToEnd({ animated: false });
+        }}
+        contentContainerStyle={styles.content}
+      >
+        {columns.map(({ label, amount, amountText, description, onPress }) => (
+          <Touchable
+            key={label}
+            aria-label={description}
+            onPress={onPress}
+            style={styles.column}
           >
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
-    </ScrollView>
+            <View style={styles.plot}>
+              <AppText variant="label">{amount > 0 && amountText}</AppText>
+              <LinearGradient
+                colors={[whisky.top, whisky.bottom]}
+                style={[
+                  styles.bar,
+                  { height: Math.ceil((amount / maxAmount) * MAX_BAR_HEIGHT) },
+                ]}
+              />
+            </View>
+            <AppText
+              variant="caption"
+              tone="muted"
+              isCentered
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {viewportWidth > 0 && contentWidth > viewportWidth + 1 && (
+        <AppText variant="caption" tone="muted" isCentered>
+          Scroll sideways for the rest
+        </AppText>
+      )}
+    </>
   );
 }
 

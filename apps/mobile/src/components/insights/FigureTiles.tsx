@@ -53,7 +53,9 @@ export function FigureTiles() {
         <FigureTile
           key={currency}
           label={
-            shelfSpending.length === 1 ? "Paid for them" : `Paid in ${currency}`
+            shelfSpending.length === 1
+              ? "Paid for them"
+              : `Shelf cost, ${currency}`
           }
           figure={formatMoney(Math.round(onShelf.amount), currency)}
           caption={`${formatMoney(Math.round(onShelf.averagePrice ?? 0), currency)} a bottle`}

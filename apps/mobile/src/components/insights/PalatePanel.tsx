@@ -1,12 +1,11 @@
 import { FLAVOUR_FAMILY_LABELS } from "@valinch/catalogue/flavour-families";
-import { MAX_RATING } from "@valinch/collection/field-limits";
 import { getPalate, MIN_TASTINGS_PER_FAMILY } from "@valinch/insights/palate";
 import { formatCount } from "@valinch/text/format-count";
 import { useFocusedCollection } from "@/hooks/use-collection";
 import { openRecords } from "@/lib/record-selection";
 import { AppText } from "../AppText";
 import { Panel } from "../Panel";
-import { BarList } from "./BarList";
+import { BarList, getRatingFraction } from "./BarList";
 
 export function PalatePanel() {
   const palate = getPalate(useFocusedCollection().tastings);
@@ -23,7 +22,7 @@ export function PalatePanel() {
             ({ family, averageRating, tastingCount }) => ({
               label: FLAVOUR_FAMILY_LABELS[family],
               detail: formatCount(tastingCount, "note"),
-              fraction: averageRating / MAX_RATING,
+              fraction: getRatingFraction(averageRating, palate.families),
               value: String(averageRating),
               spokenValue: `average ${averageRating}`,
               onPress: () => openRecords({ figure: "family", value: family }),

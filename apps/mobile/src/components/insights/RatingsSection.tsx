@@ -1,4 +1,3 @@
-import { MAX_RATING } from "@valinch/collection/field-limits";
 import { getAverageRating } from "@valinch/collection/ratings";
 import { listTopRated } from "@valinch/insights/rated-entries";
 import {
@@ -12,7 +11,7 @@ import { AppText } from "../AppText";
 import { EntryLinkRow } from "../entry/EntryLinkRow";
 import { Panel, PanelList } from "../Panel";
 import { SectionHeading } from "../SectionHeading";
-import { BarList } from "./BarList";
+import { BarList, getRatingFraction } from "./BarList";
 import { ColumnChart } from "./ColumnChart";
 
 const TOP_RATED_COUNT = 5;
@@ -20,6 +19,7 @@ const TOP_RATED_COUNT = 5;
 export function RatingsSection() {
   const { entries, tastings } = useDeferredCollection();
   if (tastings.length === 0) return null;
+  const regionRatings = listRatingsByRegion(entries, tastings);
   return (
     <>
       <SectionHeading title="Top rated" />
@@ -41,14 +41,14 @@ export function RatingsSection() {
       </PanelList>
       <Panel title="Ratings by region" summary="Average and range">
         <BarList
-          rows={listRatingsByRegion(entries, tastings).map(
+          rows={regionRatings.map(
             ({ region, averageRating, minRating, maxRating }) => ({
               label: region ?? NO_REGION_LABEL,
               detail:
                 minRating === maxRating
                   ? undefined
                   : `${minRating} to ${maxRating}`,
-              fraction: averageRating / MAX_RATING,
+              fraction: getRatingFraction(averageRating, regionRatings),
               value: String(averageRating),
               spokenValue: `average ${averageRating}`,
               onPress: () =>

@@ -1,12 +1,9 @@
-import {
-  FREE_LIMITS,
-  isProActive,
-  type LimitKind,
-} from "@valinch/collection/limits";
+import { isProActive, type LimitKind } from "@valinch/collection/limits";
 import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useRuntime } from "@/contexts/runtime-context";
+import { useCollection } from "@/hooks/use-collection";
 import { useIsPro } from "@/hooks/use-limits";
 import { showSuccess } from "@/lib/feedback";
 import { BottleWineIcon, NotebookPenIcon, QuestionIcon } from "@/lib/icons";
@@ -21,27 +18,21 @@ import { PanelList } from "../Panel";
 import { ModalScreen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 import { TextAction } from "../TextAction";
+import { describePaywallReason } from "./paywall-reason";
 import {
   PRO_ACTIVE_MESSAGE,
   PURCHASES_UNAVAILABLE_MESSAGE,
 } from "./purchase-messages";
 import { PurchaseSection } from "./PurchaseSection";
 
-const LIMIT_MESSAGES = new Map<LimitKind | undefined, string>([
-  [
-    "entries",
-    `Your free shelf holds ${FREE_LIMITS.entries} bottles, and it is full.`,
-  ],
-  [
-    "tastings",
-    `Your free diary holds ${FREE_LIMITS.tastings} tastings, and it is full.`,
-  ],
-  ["asks", `You have asked this month's ${FREE_LIMITS.asks} free questions.`],
-]);
+/** On a shorter screen the illustration would push Buy out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 export function PaywallScreen({ limit }: { limit?: LimitKind }) {
   const { collection, services } = useRuntime();
+  const { height } = useWindowDimensions();
   const isPro = useIsPro();
+  const reason = useCollection((state) => describePaywallReason(state, limit));
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -67,14 +58,15 @@ export function PaywallScreen({ limit }: { limit?: LimitKind }) {
         <TextAction label="Close" onPress={goBack} />
       </View>
       <ScrollBody>
-        <ShelfIllustration height={108} />
+        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+          <ShelfIllustration height={108} />
+        )}
         <View style={styles.heading}>
           <AppText role="heading" variant="title" isCentered>
             Valinch Pro
           </AppText>
           <AppText tone="muted" isCentered>
-            {LIMIT_MESSAGES.get(limit) ??
-              "Room for every bottle, note and question."}
+            {reason}
           </AppText>
         </View>
         <PanelList>

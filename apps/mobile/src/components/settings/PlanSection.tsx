@@ -63,7 +63,8 @@ export function PlanSection() {
           icon={SparklesIcon}
           title="Free plan"
           description={joinLines([
-            `${formatInteger(entryCount)} / ${FREE_LIMITS.entries} bottles · ${formatInteger(tastingCount)} / ${FREE_LIMITS.tastings} tastings`,
+            `${formatInteger(entryCount)} / ${FREE_LIMITS.entries} bottles`,
+            `${formatInteger(tastingCount)} / ${FREE_LIMITS.tastings} tastings`,
             `${askCount} / ${FREE_LIMITS.asks} questions this month`,
             expiryDate && `Pro ended on ${expiryDate}`,
           ])}

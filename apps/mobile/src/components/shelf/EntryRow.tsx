@@ -6,7 +6,7 @@ import {
   joinFacts,
   NO_VALUE,
 } from "@/lib/format-entry";
-import { formatPricePaid } from "@/lib/format-money";
+import { formatPurchase } from "@/lib/format-money";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/tokens";
 import { AppText } from "../AppText";
 import { EntryBottle } from "../bottle/EntryBottle";
@@ -35,7 +35,7 @@ export function EntryRow({
 }: EntryRowProps) {
   const facts = joinFacts([
     formatEntryFacts(entry),
-    hasPrice && formatPricePaid(entry),
+    hasPrice && formatPurchase(entry),
   ]);
   const statusText = formatStatus(entry);
   const ratingText =

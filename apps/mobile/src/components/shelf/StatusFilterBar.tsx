@@ -81,14 +81,14 @@ const useStyles = createThemedStyles((colors) => ({
   group: {
     flexGrow: 1,
     flexDirection: "row",
-    gap: 6,
+    gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,
   },
   chip: {
     flexGrow: 1,
-    minWidth: 60,
+    minWidth: 52,
     alignItems: "center",
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,

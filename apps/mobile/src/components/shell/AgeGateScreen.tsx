@@ -1,6 +1,12 @@
 import { confirmAge } from "@valinch/collection/settings-operations";
 import { useState } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import {
+  BackHandler,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useOperation } from "@/hooks/use-operation";
 import { SPACE } from "@/lib/theme/tokens";
 import { ActionButton } from "../ActionButton";
@@ -11,8 +17,11 @@ import { Panel } from "../Panel";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 
+const MAX_ILLUSTRATION_HEIGHT = 164;
+
 export function AgeGateScreen() {
   const runOperation = useOperation();
+  const { height } = useWindowDimensions();
   const [hasExited, setHasExited] = useState(false);
 
   function exitApp(): void {
@@ -37,7 +46,9 @@ export function AgeGateScreen() {
           </MessageView>
         ) : (
           <View style={styles.content}>
-            <ShelfIllustration height={164} />
+            <ShelfIllustration
+              height={Math.min(MAX_ILLUSTRATION_HEIGHT, height / 5)}
+            />
             <View>
               <AppText role="heading" variant="display" isCentered>
                 Valinch
@@ -71,6 +82,6 @@ export function AgeGateScreen() {
 
 const styles = StyleSheet.create({
   content: { width: "100%", maxWidth: 420, alignSelf: "center", gap: SPACE.lg },
-  statement: { marginVertical: SPACE.lg },
+  statement: { marginVertical: SPACE.sm },
   buttons: { gap: SPACE.sm },
 });

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { createRuntime, RuntimeContext } from "@/contexts/runtime-context";
 import type { Services } from "@/lib/services";
 import { FONT_ASSETS } from "@/lib/theme/font-assets";
+import { DeferredContent } from "../DeferredContent";
 import { OverlayHost } from "../OverlayHost";
 import { InputProviders } from "./InputProviders";
 import { RecoveryScreen } from "./RecoveryScreen";
@@ -44,7 +45,9 @@ export function AppProviders({
           ) : (
             <RecoveryScreen failure={loadStatus} />
           )}
-          <ToastHost />
+          <DeferredContent>
+            <ToastHost />
+          </DeferredContent>
         </ThemeProviders>
       </InputProviders>
     </RuntimeContext>

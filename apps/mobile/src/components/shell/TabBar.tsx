@@ -23,7 +23,7 @@ export const TABS = [
   { routeName: "(diary)", label: "Diary", icon: NotebookPenIcon },
   { routeName: "(guide)", label: "Guide", icon: BookOpenIcon },
   { routeName: "(insights)", label: "Insights", icon: ChartColumnIcon },
-  { routeName: "(settings)", label: "Settings", icon: SettingsIcon },
+  { routeName: "settings", label: "Settings", icon: SettingsIcon },
 ] as const;
 
 const PRELOAD_DELAY_MS = 2000;

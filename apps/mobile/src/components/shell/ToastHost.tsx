@@ -5,6 +5,7 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from "react-native-toast-message";
+import { create } from "zustand";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
 import type { ToastAction } from "@/lib/feedback";
 import { CheckIcon, CircleAlertIcon } from "@/lib/icons";
@@ -18,8 +19,17 @@ import { AppText } from "../AppText";
 import { Glyph } from "../Glyph";
 import { Touchable } from "../Touchable";
 
-/** Clears the tab bar and the floating button, or a form's Save button. */
-const BOTTOM_CLEARANCE = 148;
+/** Clears the tab bar, or a form's Save button. */
+const BOTTOM_CLEARANCE = 76;
+const FLOATING_ACTION_CLEARANCE = 72;
+
+const useRaiseCount = create(() => 0);
+
+/** Keeps toasts above the floating button. Returns the function that lowers them again. */
+export function raiseToasts(): () => void {
+  useRaiseCount.setState((count) => count + 1);
+  return () => useRaiseCount.setState((count) => count - 1);
+}
 
 function ToastCard({
   type,
@@ -67,11 +77,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const clearance =
+    BOTTOM_CLEARANCE + (useRaiseCount() > 0 ? FLOATING_ACTION_CLEARANCE : 0);
   const toast = (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={BOTTOM_CLEARANCE + insets.bottom}
+      bottomOffset={clearance + insets.bottom}
     />
   );
   if (Platform.OS !== "ios") return toast;

@@ -5,7 +5,6 @@ import { useState } from "react";
 import { useCollection } from "@/hooks/use-collection";
 import { useEntryActions } from "@/hooks/use-entry-actions";
 import { useOperation } from "@/hooks/use-operation";
-import { showSuccess } from "@/lib/feedback";
 import { goBack } from "@/lib/navigation";
 import { FormScreen } from "../form/FormScreen";
 import { PromptDialog } from "../PromptDialog";

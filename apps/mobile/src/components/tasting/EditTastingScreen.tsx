@@ -1,15 +1,10 @@
 import { getChangedFields } from "@valinch/collection/changed-fields";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting, TastingDraft } from "@valinch/collection/tasting";
-import {
-  deleteTasting,
-  updateTasting,
-} from "@valinch/collection/tasting-operations";
+import { updateTasting } from "@valinch/collection/tasting-operations";
 import { useOperation } from "@/hooks/use-operation";
-import { showSuccess } from "@/lib/feedback";
-import { formatDate } from "@/lib/format-date";
-import { DeleteAction } from "../form/DeleteAction";
 import { FormScreen } from "../form/FormScreen";
+import { DeleteTastingAction } from "./DeleteTastingAction";
 import { TastingFields } from "./TastingFields";
 import { useTastingForm } from "./use-tasting-form";
 
@@ -31,12 +26,7 @@ export function EditTastingScreen({
   return (
     <FormScreen title="Edit tasting" controls={controls}>
       <TastingFields form={form} entry={entry} lastRating={null} />
-      <DeleteAction
-        subject="Tasting"
-        consequence={`Your notes and rating from ${formatDate(tasting.tastedOn)} will be removed.`}
-        operation={deleteTasting(tasting.id)}
-        exitGuard={controls.exitGuard}
-      />
+      <DeleteTastingAction tasting={tasting} exitGuard={controls.exitGuard} />
     </FormScreen>
   );
 }

@@ -49,6 +49,7 @@ export function RatingInput({
         <IconAction
           variant="filled"
           icon={MinusIcon}
+          isRepeatable
           label="Lower by one"
           onPress={() => stepBy(-1)}
         />
@@ -69,6 +70,7 @@ export function RatingInput({
         <IconAction
           variant="filled"
           icon={PlusIcon}
+          isRepeatable
           label="Raise by one"
           onPress={() => stepBy(1)}
         />

@@ -16,6 +16,7 @@ import { RatingFigure } from "../RatingFigure";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 import { TextPanel } from "../TextPanel";
+import { DeleteTastingAction } from "./DeleteTastingAction";
 
 export function TastingDetailScreen({ tastingId }: { tastingId: string }) {
   const { entries, tastings } = useFocusedCollection();
@@ -63,6 +64,7 @@ export function TastingDetailScreen({ tastingId }: { tastingId: string }) {
             onPress={() => openEntry(entry.id)}
           />
         </PanelList>
+        <DeleteTastingAction tasting={tasting} />
       </ScrollBody>
     </Screen>
   );

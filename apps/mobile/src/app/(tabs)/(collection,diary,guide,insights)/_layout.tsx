@@ -7,7 +7,6 @@ export const unstable_settings = {
   diary: { anchor: "diary" },
   guide: { anchor: "guide/index" },
   insights: { anchor: "insights" },
-  settings: { anchor: "settings" },
 };
 
 export default function TabStackLayout() {
