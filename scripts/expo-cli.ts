@@ -9,7 +9,7 @@ export const DEV_ENTRY_DIRECTORY = fileURLToPath(
   new URL("../apps/mobile/dev", import.meta.url),
 );
 
-/** Stops the CLI from contacting Expo's servers, and drops an unused icon font. */
+/** Turns off the CLI's telemetry and version checks, and drops an unused icon font. */
 export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: "1",
   EXPO_OFFLINE: "1",

@@ -16,8 +16,6 @@ import { createLazyGetter } from "./lazy-getter";
 import { tokenizeName } from "./name-tokens";
 import { REGION_LABEL_WORDS } from "./regions";
 
-export { matchCatalogueBottle, type BottleFacts } from "./bottle-matching";
-
 const MIN_INFIX_LENGTH = 4;
 
 /** Words that stand for a whole family, which the profile decides rather than a passing mention. */

@@ -1,6 +1,6 @@
 import { findCatalogueBottle } from "@valinch/catalogue/bottles";
 import { REGIONS } from "@valinch/catalogue/regions";
-import { matchCatalogueBottle } from "@valinch/catalogue/search";
+import { matchCatalogueBottle } from "@valinch/catalogue/bottle-matching";
 import { canonicalizeRegion } from "@valinch/collection/region-names";
 import type { EntryDraft } from "@valinch/collection/shelf-entry";
 import type { BottleFacts } from "./row-facts";

@@ -16,8 +16,6 @@ export type LoadFailure =
       readableTastingCount: number;
     };
 
-export type PagedStorage = ReturnType<typeof createPagedStorage>;
-
 /** Stores a collection as copy-on-write pages. The caller must run one method at a time. */
 export function createPagedStorage(
   store: KeyValueStore,

@@ -92,7 +92,8 @@ export async function writeSnapshot(
     }
   }
 
-  await removeKeysExcept(store, previous.retainedKeys, retainedKeys);
+  // Not awaited: the save is complete, and no root refers to these keys any more.
+  void removeKeysExcept(store, previous.retainedKeys, retainedKeys);
   return {
     ...previous,
     state,

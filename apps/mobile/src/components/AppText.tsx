@@ -1,6 +1,10 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { createThemedStyles } from "@/hooks/use-colors";
-import { TYPOGRAPHY, type TextVariant } from "@/lib/theme/tokens";
+import {
+  COMPACT_MAX_FONT_SCALE,
+  TYPOGRAPHY,
+  type TextVariant,
+} from "@/lib/theme/tokens";
 
 export type TextTone = "default" | "muted" | "accent" | "error";
 
@@ -8,15 +12,18 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: TextTone;
   isCentered?: boolean;
+  /** Limits the text scale to COMPACT_MAX_FONT_SCALE. */
+  isCompact?: boolean;
 }
 
 /** The size past which text stops following the system's text scale. */
-const MAX_SCALED_FONT_SIZE = 44;
+const MAX_SCALED_FONT_SIZE = 36;
 
 export function AppText({
   variant = "body",
   tone = "default",
   isCentered,
+  isCompact,
   style,
   ...textProps
 }: AppTextProps) {
@@ -24,7 +31,12 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={
-        MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize
+        isCompact
+          ? COMPACT_MAX_FONT_SCALE
+          : Math.max(
+              COMPACT_MAX_FONT_SCALE,
+              MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize,
+            )
       }
       style={[
         variantStyles[variant],

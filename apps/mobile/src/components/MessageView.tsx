@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIllustrationHeight } from "@/hooks/use-illustration-height";
 import { SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { BottleGraphic } from "./bottle/BottleGraphic";
@@ -20,9 +21,12 @@ export function MessageView({
   illustration,
   children,
 }: MessageViewProps) {
+  const bottleHeight = useIllustrationHeight(104);
   return (
     <View style={styles.container}>
-      {illustration ?? <BottleGraphic status="wishlist" height={104} />}
+      {illustration ?? (
+        <BottleGraphic status="wishlist" height={bottleHeight} />
+      )}
       <View style={styles.block}>
         {title !== undefined && (
           <AppText role="heading" aria-level={2} variant="heading" isCentered>
@@ -44,7 +48,7 @@ const styles = StyleSheet.create({
     maxWidth: 360,
     alignSelf: "center",
     alignItems: "center",
-    gap: SPACE.xl,
+    gap: SPACE.lg,
     paddingHorizontal: SPACE.md,
     paddingTop: SPACE.xxl,
   },

@@ -26,7 +26,12 @@ export function NavigationBar({
       />
       <View style={styles.content}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            isCompact
+            style={styles.title}
+          >
             {title}
           </AppText>
         )}

@@ -17,7 +17,7 @@ export function OverlayHeader({
         role="heading"
         variant="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        isCompact
         style={styles.title}
       >
         {title}

@@ -2,7 +2,12 @@ import { TextInput, View } from "react-native";
 import { createThemedStyles, useColors } from "@/hooks/use-colors";
 import { useFocusState } from "@/hooks/use-focus-state";
 import { SearchIcon, XIcon } from "@/lib/icons";
-import { INPUT_TEXT, RADIUS, SPACE } from "@/lib/theme/tokens";
+import {
+  COMPACT_MAX_FONT_SCALE,
+  INPUT_TEXT,
+  RADIUS,
+  SPACE,
+} from "@/lib/theme/tokens";
 import { Glyph } from "./Glyph";
 import { IconAction } from "./IconAction";
 
@@ -21,6 +26,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       <Glyph icon={SearchIcon} />
       <TextInput
         role="searchbox"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}

@@ -13,7 +13,7 @@ export function UsageCounter({ limit }: { limit: LimitKind }) {
   if (useIsPro()) return null;
   return (
     <View style={styles.pill}>
-      <AppText variant="secondaryMedium" tone="muted">
+      <AppText variant="secondaryMedium" tone="muted" isCompact>
         {`${formatInteger(usedCount)} / ${FREE_LIMITS[limit]} ${limit === "asks" ? "this month" : "free"}`}
       </AppText>
     </View>

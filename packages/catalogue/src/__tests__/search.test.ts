@@ -1,10 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { matchCatalogueBottle } from "../bottle-matching";
 import { getCatalogue } from "../bottles";
-import {
-  matchCatalogueBottle,
-  searchCatalogue,
-  suggestCatalogueBottles,
-} from "../search";
+import { searchCatalogue, suggestCatalogueBottles } from "../search";
 
 function getIds(bottles) {
   return bottles.map(({ id }) => id);

@@ -35,7 +35,7 @@ export function BottleHero({
           role="heading"
           selectable
           variant={name.length > LARGE_TITLE_MAX_LENGTH ? "figure" : "title"}
-          maxFontSizeMultiplier={1.25}
+          isCompact
         >
           {name}
         </AppText>

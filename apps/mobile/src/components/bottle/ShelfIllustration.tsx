@@ -1,17 +1,19 @@
 import { View } from "react-native";
 import { createThemedStyles } from "@/hooks/use-colors";
+import { useIllustrationHeight } from "@/hooks/use-illustration-height";
 import { RADIUS, SPACE } from "@/lib/theme/tokens";
 import { BottleGraphic } from "./BottleGraphic";
 
 /** Three bottles on a board. With `isEmpty`, they are outlines. */
 export function ShelfIllustration({
-  height,
+  maxHeight,
   isEmpty,
 }: {
-  height: number;
+  maxHeight: number;
   isEmpty?: boolean;
 }) {
   const styles = useStyles();
+  const height = useIllustrationHeight(maxHeight);
   const openStatus = isEmpty ? "wishlist" : "open";
   return (
     <View aria-hidden style={styles.illustration}>

@@ -25,7 +25,6 @@ interface InteractivePlotProps {
 
 const TICK_LABEL_WIDTH = 80;
 const PLOT_BOTTOM_INSET = 10;
-const AXIS_MAX_FONT_SCALE = 1.2;
 
 function getTickAlignment(position: number) {
   if (position === 0) return "left";
@@ -62,7 +61,7 @@ export function InteractivePlot({
             key={position}
             variant="caption"
             tone="muted"
-            maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+            isCompact
             style={[
               styles.tick,
               {

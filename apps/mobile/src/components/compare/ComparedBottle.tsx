@@ -18,12 +18,7 @@ export function ComparedBottle({
   return (
     <Panel style={styles.panel}>
       <EntryBottle entry={entry} height={96} />
-      <AppText
-        variant="bodyStrong"
-        isCentered
-        maxFontSizeMultiplier={1.3}
-        style={styles.name}
-      >
+      <AppText variant="bodyStrong" isCentered isCompact style={styles.name}>
         {entry.name}
       </AppText>
       <AppText

@@ -50,7 +50,7 @@ export function ProfileBars({
               variant="overline"
               tone="muted"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              isCompact
               style={styles.column}
             >
               {title}

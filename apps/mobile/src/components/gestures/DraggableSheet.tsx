@@ -85,7 +85,9 @@ export function DraggableSheet({ title, onClosed, children }: SheetProps) {
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+          containerStyle={styles.container}
           enablePanDownToClose
+
           onClose={onClosed}
           style={{
             marginHorizontal: Math.max(0, (width - CONTENT_MAX_WIDTH) / 2),
@@ -107,6 +109,8 @@ export function DraggableSheet({ title, onClosed, children }: SheetProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // A clipping container is scrolled by the browser when the sheet takes the focus.
+  container: { overflow: "visible" },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,

@@ -38,7 +38,7 @@ export function ImportDone({
       <MessageView
         title="Import complete"
         message={message}
-        illustration={<ShelfIllustration height={140} />}
+        illustration={<ShelfIllustration maxHeight={140} />}
       >
         <ActionButton label="View shelf" onPress={openShelf} />
         {addedRecords && (

@@ -76,7 +76,7 @@ export default function ImportFlow() {
             <MessageView
               title="Bring in your collection"
               message="You will see a preview before anything is added."
-              illustration={<ShelfIllustration height={108} />}
+              illustration={<ShelfIllustration maxHeight={108} />}
             />
             <PanelList>
               <MenuRow

@@ -78,6 +78,12 @@ export function RowSelection({ plan, onImport, onCancel }: RowSelectionProps) {
     <>
       <SectionedList<string, SelectionRow>
         items={listSelectionItems(plan, selectedKeys)}
+        header={
+          <Notice
+            isError={exceededLimit !== null}
+            text={describeCapacity(plan)}
+          />
+        }
         renderHeading={(title) => <SectionHeading isInList title={title} />}
         renderRow={({ id, ...row }, position) => (
           <PanelSegment {...position}>
@@ -91,12 +97,12 @@ export function RowSelection({ plan, onImport, onCancel }: RowSelectionProps) {
         )}
       />
       <Footer>
-        <Notice
-          isError={exceededLimit !== null}
-          text={describeCapacity(plan)}
-        />
         <ActionButton
-          label={`Import ${formatRecordCounts(entries.length, tastings.length)}`}
+          label={
+            exceededLimit
+              ? "Too many are chosen"
+              : `Import ${formatRecordCounts(entries.length, tastings.length)}`
+          }
           isDisabled={
             exceededLimit !== null || entries.length + tastings.length === 0
           }

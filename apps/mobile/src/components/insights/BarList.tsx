@@ -1,4 +1,3 @@
-import { MAX_RATING } from "@valinch/collection/field-limits";
 import { StyleSheet, View } from "react-native";
 import { usePagedItems } from "@/hooks/use-paged-items";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/tokens";
@@ -22,17 +21,14 @@ const INITIAL_ROW_COUNT = 5;
 
 const RATING_BAR_MARGIN = 10;
 
-/** Ratings cluster, so their bars start a little below the lowest one instead of at 0. */
+/** Ratings cluster, so their bars run from a little below the lowest one to the highest. */
 export function getRatingFraction(
   rating: number,
   groups: readonly { averageRating: number }[],
 ): number {
-  const baseline = Math.max(
-    0,
-    Math.min(...groups.map(({ averageRating }) => averageRating)) -
-      RATING_BAR_MARGIN,
-  );
-  return (rating - baseline) / (MAX_RATING - baseline);
+  const ratings = groups.map(({ averageRating }) => averageRating);
+  const baseline = Math.min(...ratings) - RATING_BAR_MARGIN;
+  return (rating - baseline) / (Math.max(...ratings) - baseline);
 }
 
 function BarRow({

@@ -1,7 +1,7 @@
 import { getAverageRating } from "@valinch/collection/ratings";
 import { countByStatus } from "@valinch/collection/shelf-query";
 import { listSpending } from "@valinch/insights/spending";
-import { formatInteger } from "@valinch/text/format-count";
+import { formatCount, formatInteger } from "@valinch/text/format-count";
 import { StyleSheet, View } from "react-native";
 import { useFocusedCollection } from "@/hooks/use-collection";
 import { formatMoney } from "@/lib/format-money";
@@ -53,12 +53,16 @@ export function FigureTiles() {
         <FigureTile
           key={currency}
           label={
-            shelfSpending.length === 1
+            onShelf.entryIds.length === open + owned
               ? "Paid for them"
               : `Shelf cost, ${currency}`
           }
           figure={formatMoney(Math.round(onShelf.amount), currency)}
-          caption={`${formatMoney(Math.round(onShelf.averagePrice ?? 0), currency)} a bottle`}
+          caption={
+            onShelf.entryIds.length === open + owned
+              ? `${formatMoney(Math.round(onShelf.averagePrice ?? 0), currency)} a bottle`
+              : `for ${formatCount(onShelf.entryIds.length, "bottle")}`
+          }
           selection={{ figure: "spending", value: "onShelf", currency }}
         />
       ))}

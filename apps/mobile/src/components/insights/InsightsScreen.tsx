@@ -32,7 +32,7 @@ export function InsightsScreen() {
           <MessageView
             title="Get to know your palate"
             message="As you add bottles and notes, this page shows the flavours you rate highest and what you may like. It is all worked out on this device."
-            illustration={<ShelfIllustration isEmpty height={120} />}
+            illustration={<ShelfIllustration isEmpty maxHeight={120} />}
           >
             <ActionButton
               icon={PlusIcon}

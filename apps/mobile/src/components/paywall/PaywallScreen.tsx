@@ -1,7 +1,7 @@
 import { isProActive, type LimitKind } from "@valinch/collection/limits";
 import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useRuntime } from "@/contexts/runtime-context";
 import { useCollection } from "@/hooks/use-collection";
 import { useIsPro } from "@/hooks/use-limits";
@@ -25,12 +25,8 @@ import {
 } from "./purchase-messages";
 import { PurchaseSection } from "./PurchaseSection";
 
-/** On a shorter screen the illustration would push Buy out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
-
 export function PaywallScreen({ limit }: { limit?: LimitKind }) {
   const { collection, services } = useRuntime();
-  const { height } = useWindowDimensions();
   const isPro = useIsPro();
   const reason = useCollection((state) => describePaywallReason(state, limit));
   const isFocused = useIsFocused();
@@ -58,9 +54,7 @@ export function PaywallScreen({ limit }: { limit?: LimitKind }) {
         <TextAction label="Close" onPress={goBack} />
       </View>
       <ScrollBody>
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
-          <ShelfIllustration height={108} />
-        )}
+        <ShelfIllustration maxHeight={108} />
         <View style={styles.heading}>
           <AppText role="heading" variant="title" isCentered>
             Valinch Pro

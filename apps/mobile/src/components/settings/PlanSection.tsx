@@ -69,11 +69,7 @@ export function PlanSection() {
             expiryDate && `Pro ended on ${expiryDate}`,
           ])}
           trailing={
-            <AppText
-              variant="bodyStrong"
-              tone="accent"
-              maxFontSizeMultiplier={1.2}
-            >
+            <AppText variant="bodyStrong" tone="accent" isCompact>
               Get Pro
             </AppText>
           }

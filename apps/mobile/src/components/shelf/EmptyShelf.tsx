@@ -8,7 +8,7 @@ export function EmptyShelf({ onAdd }: { onAdd: () => void }) {
   return (
     <MessageView
       message="Your shelf is empty. Add a bottle from the Guide or create your own."
-      illustration={<ShelfIllustration isEmpty height={120} />}
+      illustration={<ShelfIllustration isEmpty maxHeight={120} />}
     >
       <ActionButton
         icon={BookOpenIcon}

@@ -58,15 +58,14 @@ export function EntryRow({
           <EntryBottle entry={entry} height={BOTTLE_HEIGHT} />
         </View>
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {entry.name}
-          </AppText>
-          <AppText variant="secondary" tone="muted" numberOfLines={3}>
+          <AppText variant="bodyStrong">{entry.name}</AppText>
+          <AppText variant="secondary" tone="muted">
             {facts}
           </AppText>
         </View>
         <AppText
           variant="figure"
+          isCompact
           tone={lastRating === null ? "muted" : "accent"}
         >
           {lastRating ?? NO_VALUE}

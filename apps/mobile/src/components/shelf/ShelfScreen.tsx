@@ -47,26 +47,30 @@ export function ShelfScreen() {
   return (
     <Screen>
       <TitleBar title="Shelf" trailing={<UsageCounter limit="entries" />}>
-        <View style={styles.searchRow}>
-          <View style={styles.search}>
-            <SearchField
-              label="Search your shelf"
-              value={query}
-              onChange={setQuery}
+        {!isEmpty && (
+          <>
+            <View style={styles.searchRow}>
+              <View style={styles.search}>
+                <SearchField
+                  label="Search your shelf"
+                  value={query}
+                  onChange={setQuery}
+                />
+              </View>
+              <IconAction
+                variant="filled"
+                icon={ArrowUpDownIcon}
+                label="Sort"
+                onPress={() => setIsSortSheetOpen(true)}
+              />
+            </View>
+            <StatusFilterBar
+              counts={statusCounts}
+              selected={status}
+              onSelect={setStatus}
             />
-          </View>
-          <IconAction
-            variant="filled"
-            icon={ArrowUpDownIcon}
-            label="Sort"
-            onPress={() => setIsSortSheetOpen(true)}
-          />
-        </View>
-        <StatusFilterBar
-          counts={statusCounts}
-          selected={status}
-          onSelect={setStatus}
-        />
+          </>
+        )}
       </TitleBar>
       <FloatingAction label="Add bottle" onPress={startEntry} />
       <VirtualList

@@ -55,7 +55,7 @@ export function StatusFilterBar({
               <AppText
                 variant="subheading"
                 tone="muted"
-                maxFontSizeMultiplier={1.4}
+                isCompact
                 style={isSelected && styles.selectedText}
               >
                 {formatInteger(counts[filter])}

@@ -1,12 +1,6 @@
 import { confirmAge } from "@valinch/collection/settings-operations";
 import { useState } from "react";
-import {
-  BackHandler,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useOperation } from "@/hooks/use-operation";
 import { SPACE } from "@/lib/theme/tokens";
 import { ActionButton } from "../ActionButton";
@@ -17,11 +11,8 @@ import { Panel } from "../Panel";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 
-const MAX_ILLUSTRATION_HEIGHT = 164;
-
 export function AgeGateScreen() {
   const runOperation = useOperation();
-  const { height } = useWindowDimensions();
   const [hasExited, setHasExited] = useState(false);
 
   function exitApp(): void {
@@ -46,9 +37,7 @@ export function AgeGateScreen() {
           </MessageView>
         ) : (
           <View style={styles.content}>
-            <ShelfIllustration
-              height={Math.min(MAX_ILLUSTRATION_HEIGHT, height / 5)}
-            />
+            <ShelfIllustration maxHeight={164} />
             <View>
               <AppText role="heading" variant="display" isCentered>
                 Valinch

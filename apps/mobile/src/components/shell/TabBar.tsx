@@ -87,7 +87,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <AppText
                 variant={isSelected ? "label" : "caption"}
                 tone={isSelected ? "accent" : "muted"}
-                maxFontSizeMultiplier={1.25}
+                isCompact
               >
                 {label}
               </AppText>

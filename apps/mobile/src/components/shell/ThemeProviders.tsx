@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { useEffect, useSyncExternalStore, type ReactNode } from "react";
+import { Appearance } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { ColorSchemeContext } from "@/contexts/color-scheme-context";
 import { useCollection } from "@/hooks/use-collection";
@@ -46,9 +46,16 @@ function renderPaperIcon({
 
 const PAPER_SETTINGS = { icon: renderPaperIcon };
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function ThemeProviders({ children }: { children: ReactNode }) {
   const appearance = useCollection((state) => state.settings.appearance);
-  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const systemScheme = useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme() === "dark" ? "dark" : "light",
+  );
   const scheme = appearance === "system" ? systemScheme : appearance;
 
   useEffect(() => applySystemAppearance(appearance), [appearance]);

@@ -22,9 +22,7 @@ export function TastingRow({ tasting, title, subtitle }: TastingRowProps) {
       style={styles.row}
     >
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {title}
-        </AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== null && (
           <AppText variant="secondary" tone="muted" numberOfLines={2}>
             {subtitle}
@@ -36,7 +34,7 @@ export function TastingRow({ tasting, title, subtitle }: TastingRowProps) {
           </AppText>
         )}
       </View>
-      <AppText variant="figure" tone="accent">
+      <AppText variant="figure" isCompact tone="accent">
         {tasting.rating}
       </AppText>
     </Touchable>

@@ -8,6 +8,8 @@ export const RADIUS = {
 } as const;
 export const ICON_SIZE = { small: 16, medium: 20, large: 24 } as const;
 export const TOUCH_TARGET = 44;
+/** The text scale limit in fixed bars and narrow columns, where larger text would crowd out the content. */
+export const COMPACT_MAX_FONT_SCALE = 1.25;
 export const CONTENT_MAX_WIDTH = 640;
 
 /** Centres content in a column of at most CONTENT_MAX_WIDTH. */
