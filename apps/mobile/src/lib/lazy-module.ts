@@ -6,10 +6,10 @@ export type LazyModule<Module> = ReturnType<typeof createLazyModule<Module>>;
 export function createLazyModule<Module>(importModule: () => Promise<Module>) {
   const store = createStore<{ module?: Module }>(() => ({}));
 
-  async function load(): Promise<void> {
+  async function loadModule(): Promise<void> {
     if (!store.getState().module)
       store.setState({ module: await importModule() });
   }
 
-  return { store, load };
+  return { store, load: loadModule };
 }

@@ -20,7 +20,7 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   trailing,
-  controls: { inputs, exitGuard, submit },
+  controls: { inputs, exitGuard, submitForm },
   children,
 }: FormScreenProps) {
   const insets = useSafeAreaInsets();
@@ -35,7 +35,7 @@ export function FormScreen({
         <Footer
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          <ActionButton label="Save" onPress={submit} />
+          <ActionButton label="Save" onPress={submitForm} />
         </Footer>
       </KeyboardStickyView>
       {exitGuard.isPrompting && (

@@ -15,7 +15,7 @@ import { fieldContext, formContext } from "./form-contexts";
 export interface FormControls {
   inputs: Map<string, TextInput | null>;
   exitGuard: ExitGuard;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 interface SaveConfirmation {
@@ -91,13 +91,13 @@ export function useRecordForm<Values extends object, Draft>({
     return false;
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isSubmitLockedRef.current) return;
     isSubmitLockedRef.current = true;
     // Stays locked after a save, because the form can be pressed until its closing animation ends.
     isSubmitLockedRef.current = await validateAndSave();
   }
 
-  const controls: FormControls = { inputs, exitGuard, submit };
+  const controls: FormControls = { inputs, exitGuard, submitForm };
   return { form, controls };
 }

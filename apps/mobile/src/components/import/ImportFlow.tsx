@@ -32,8 +32,9 @@ type ImportStep =
 export default function ImportFlow() {
   const [step, setStep] = useState<ImportStep>({ name: "choose" });
   const { runTask } = useExclusiveTask<"pick">();
-  const restart = () => setStep({ name: "choose" });
-  const finish = (summary: ImportSummary) => setStep({ name: "done", summary });
+  const restartImport = () => setStep({ name: "choose" });
+  const showSummary = (summary: ImportSummary) =>
+    setStep({ name: "done", summary });
 
   async function pickAndReadFile() {
     const file = await pickFile();
@@ -59,16 +60,20 @@ export default function ImportFlow() {
       return <ProgressView label="Reading the file…" />;
     case "preview":
       return "backup" in step.source ? (
-        <BackupPreview {...step.source} onRestart={restart} onDone={finish} />
+        <BackupPreview
+          {...step.source}
+          onRestart={restartImport}
+          onDone={showSummary}
+        />
       ) : (
         <SpreadsheetImport
           {...step.source}
-          onRestart={restart}
-          onDone={finish}
+          onRestart={restartImport}
+          onDone={showSummary}
         />
       );
     case "done":
-      return <ImportDone summary={step.summary} onUndone={restart} />;
+      return <ImportDone summary={step.summary} onUndone={restartImport} />;
     case "choose":
       return (
         <>

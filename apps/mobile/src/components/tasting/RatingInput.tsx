@@ -37,7 +37,7 @@ export function RatingInput({
   const { name, value, error, setValue } = useBoundField<string>();
   const sliderValue = toSliderValue(value);
   const restingValue = lastRating ?? DEFAULT_RESTING_RATING;
-  const stepBy = (delta: number) =>
+  const stepRating = (delta: number) =>
     setValue(String(stepPercent(sliderValue, restingValue, delta)));
 
   return (
@@ -51,7 +51,7 @@ export function RatingInput({
           icon={MinusIcon}
           isRepeatable
           label="Lower by one"
-          onPress={() => stepBy(-1)}
+          onPress={() => stepRating(-1)}
         />
         <TextInput
           ref={(input) => void inputs?.set(name, input)}
@@ -72,7 +72,7 @@ export function RatingInput({
           icon={PlusIcon}
           isRepeatable
           label="Raise by one"
-          onPress={() => stepBy(1)}
+          onPress={() => stepRating(1)}
         />
       </View>
       <View style={styles.caption}>
