@@ -137,3 +137,16 @@ for (const path of [
     await expect(app.findByRole("heading", "Shelf")).toBeVisible();
   });
 }
+
+test("a sheet rests on the bottom edge of the screen", async ({ app }) => {
+  await app.launch({ entries: [buildEntry()] });
+  await app.press("Sort");
+  const lastOption = app.findByRole("radio", /^Fill level/);
+  await expect
+    .poll(() =>
+      lastOption.evaluate((option) =>
+        Math.round(innerHeight - option.getBoundingClientRect().bottom),
+      ),
+    )
+    .toBe(16);
+});

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { Modal } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import { addBrowserBackGuard } from "@/lib/browser-exit-guard";
 import type { OverlayProps } from "./Overlay";
 
@@ -8,7 +8,14 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
   useEffect(() => addBrowserBackGuard(onClose), [onClose]);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
-      {children}
+      {/* Takes the first focus. Focusing a control of a sheet that is still off screen would scroll it out of place. */}
+      <View tabIndex={-1} style={styles.focusTarget}>
+        {children}
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  focusTarget: { flex: 1, outlineWidth: 0, outlineStyle: "solid" },
+});

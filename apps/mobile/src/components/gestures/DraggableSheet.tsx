@@ -85,7 +85,7 @@ export function DraggableSheet({ title, onClosed, children }: SheetProps) {
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
-          containerStyle={styles.container}
+
           enablePanDownToClose
 
           onClose={onClosed}
@@ -109,8 +109,6 @@ export function DraggableSheet({ title, onClosed, children }: SheetProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // A clipping container is scrolled by the browser when the sheet takes the focus.
-  container: { overflow: "visible" },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,

@@ -18,14 +18,27 @@ interface FigureTileProps {
   selection: RecordSelection;
 }
 
+const LARGE_FIGURE_MAX_LENGTH = 6;
+const HALF_TILE_MAX_LENGTH = 8;
+
 function FigureTile({ label, figure, caption, selection }: FigureTileProps) {
   return (
-    <Touchable onPress={() => openRecords(selection)} style={styles.tile}>
+    <Touchable
+      onPress={() => openRecords(selection)}
+      style={[
+        styles.tile,
+        figure.length > HALF_TILE_MAX_LENGTH && styles.wideTile,
+      ]}
+    >
       <Panel style={styles.panel}>
         <AppText variant="overline" tone="muted">
           {label}
         </AppText>
-        <AppText variant="title">{figure}</AppText>
+        <AppText
+          variant={figure.length > LARGE_FIGURE_MAX_LENGTH ? "figure" : "title"}
+        >
+          {figure}
+        </AppText>
         <AppText variant="secondary" tone="muted">
           {caption}
         </AppText>
@@ -83,10 +96,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACE.md / 2 },
   tile: {
     flexGrow: 1,
-    minWidth: "50%",
+    flexBasis: "50%",
     padding: SPACE.md / 2,
-    maxWidth: "100%",
     borderRadius: RADIUS.card,
   },
+  wideTile: { flexBasis: "100%" },
   panel: { flexGrow: 1, gap: 2 },
 });
