@@ -91,7 +91,7 @@ export function listFamilyWords(family: FlavourFamily | null): TastingWord[] {
   return getTastingWords().filter((word) => word.family === family);
 }
 
-function pluralize(spelling: string): string {
+function pluralizeWord(spelling: string): string {
   if (/[^aeiou]y$/.test(spelling)) return `${spelling.slice(0, -1)}ies`;
   return /(s|sh|ch|go)$/.test(spelling) ? `${spelling}es` : `${spelling}s`;
 }
@@ -99,5 +99,5 @@ function pluralize(spelling: string): string {
 /** Returns every spelling that counts as `word`, plurals included. */
 export function listSpellings(word: TastingWord): string[] {
   const spellings = getSpellingsByWord().get(word) ?? [];
-  return [...spellings, ...spellings.map(pluralize)];
+  return [...spellings, ...spellings.map(pluralizeWord)];
 }

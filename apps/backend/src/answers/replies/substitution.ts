@@ -58,7 +58,7 @@ export function replyToSubstitute({
   const unmetConstraints: Constraint[] = [];
   for (const constraint of readConstraints(questionText)) {
     const accepted = candidates.filter((candidate) =>
-      constraint.accepts(candidate, reference),
+      constraint.isAcceptable(candidate, reference),
     );
     if (
       new Set(accepted.map(({ brandName }) => brandName)).size >=

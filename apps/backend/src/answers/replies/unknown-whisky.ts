@@ -68,7 +68,9 @@ function replyToGenericName({
   const matches =
     reference && constraints.length > 0
       ? rankSubstitutes(reference, 2, (candidate) =>
-          constraints.every(({ accepts }) => accepts(candidate, reference)),
+          constraints.every(({ isAcceptable }) =>
+            isAcceptable(candidate, reference),
+          ),
         )
       : [];
   if (matches.length === 0)

@@ -32,7 +32,7 @@ function readBudget(text: string): Constraint[] {
   return [
     {
       label: "nearer that budget",
-      accepts: ({ priceTier }) => priceTier <= maxTier,
+      isAcceptable: ({ priceTier }) => priceTier <= maxTier,
     },
   ];
 }
@@ -59,7 +59,7 @@ function readFlavours(text: string): Constraint[] {
           {
             family,
             label: `less ${adjective}`,
-            accepts: (candidate, reference) =>
+            isAcceptable: (candidate, reference) =>
               getScore(candidate) < Math.min(getScore(reference), 4),
           },
         ];
@@ -71,7 +71,7 @@ function readFlavours(text: string): Constraint[] {
             family,
             label: `without ${maxScore === 0 ? "the" : "much"} ${noun}`,
             isQualifier: true,
-            accepts: (candidate) => getScore(candidate) <= maxScore,
+            isAcceptable: (candidate) => getScore(candidate) <= maxScore,
           },
         ];
       }
@@ -83,7 +83,7 @@ function readFlavours(text: string): Constraint[] {
           {
             family,
             label: comparative,
-            accepts: (candidate, reference) =>
+            isAcceptable: (candidate, reference) =>
               getScore(candidate) > Math.max(getScore(reference), 1),
           },
         ];
@@ -96,7 +96,7 @@ function readFlavours(text: string): Constraint[] {
         return [
           {
             label: adjective,
-            accepts: (candidate) =>
+            isAcceptable: (candidate) =>
               getScore(candidate) >= PROMINENT_FLAVOUR_SCORE,
           },
         ];
@@ -117,7 +117,7 @@ function readCategories(text: string): Constraint[] {
     return {
       label: `${isExcluded ? exclusion : inclusion} ${category.label}`,
       isQualifier: true,
-      accepts: (candidate: Whisky) =>
+      isAcceptable: (candidate: Whisky) =>
         isInCategory(candidate, category) !== isExcluded,
     };
   });
@@ -126,14 +126,14 @@ function readCategories(text: string): Constraint[] {
 function readPurpose(text: string): Constraint[] {
   const [cocktail] = filterByPattern(COCKTAILS, text);
   if (cocktail || /\b(cocktails?|mixing|mix)\b/.test(text)) {
-    const accepts = (candidate: Whisky) =>
+    const isAcceptable = (candidate: Whisky) =>
       candidate.priceTier <= 2 &&
       (cocktail?.suits.includes(getCharacter(candidate)) ?? true);
     return [
       {
         label: `to use in ${cocktail?.label ?? "cocktails"}`,
         isQualifier: true,
-        accepts,
+        isAcceptable,
       },
     ];
   }
@@ -142,7 +142,7 @@ function readPurpose(text: string): Constraint[] {
         {
           label: "to cook with",
           isQualifier: true,
-          accepts: ({ priceTier }) => priceTier === 1,
+          isAcceptable: ({ priceTier }) => priceTier === 1,
         },
       ]
     : [];

@@ -7,7 +7,7 @@ export interface Constraint {
   label: string;
   isQualifier?: boolean;
   family?: FlavourFamily;
-  accepts: (candidate: Whisky, reference: Whisky) => boolean;
+  isAcceptable: (candidate: Whisky, reference: Whisky) => boolean;
 }
 
 const TYPICAL_ABV = 43;
@@ -25,62 +25,62 @@ export const FIXED_CONSTRAINTS: readonly (Constraint & { pattern: RegExp })[] =
     {
       pattern: TERMS.cheaper,
       label: "cheaper",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         candidate.priceTier < Math.min(reference.priceTier, 4),
     },
     {
       pattern: TERMS.dearer,
       label: "more special",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         candidate.priceTier > reference.priceTier,
     },
     {
       pattern: TERMS.easierToFind,
       label: "easier to find",
-      accepts: ({ availability }) => availability === "wide",
+      isAcceptable: ({ availability }) => availability === "wide",
     },
     {
       pattern: TERMS.weaker,
       label: "lower in strength",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         candidate.abvs.length > 0 && getAbv(candidate) <= getAbv(reference) - 2,
     },
     {
       pattern: TERMS.stronger,
       label: "higher in strength",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         getAbv(candidate) >= getAbv(reference) + 4,
     },
     {
       pattern: TERMS.gentler,
       label: "on the gentler side",
       isQualifier: true,
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         getIntensity(candidate) < Math.max(1, getIntensity(reference)),
     },
     {
       pattern: TERMS.lighter,
       label: "lighter",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         getRichness(candidate) < getRichness(reference),
     },
     {
       pattern: TERMS.richer,
       label: "richer",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         getRichness(candidate) > getRichness(reference) + 1,
     },
     {
       pattern: TERMS.drier,
       label: "drier",
       family: "sweet",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         candidate.profile.sweet < reference.profile.sweet,
     },
     {
       pattern: TERMS.older,
       label: "older",
-      accepts: (candidate, reference) =>
+      isAcceptable: (candidate, reference) =>
         (candidate.ageYears ?? 0) > (reference.ageYears ?? 10),
     },
   ];
