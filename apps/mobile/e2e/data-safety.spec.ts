@@ -133,3 +133,39 @@ test("a walk through the app requests only its own assets and the guide question
   await app.expectText("Valinch Pro is active");
   expect(otherRequests).toEqual(["POST /guide/ask"]);
 });
+
+test.describe("a tasting that is being typed when the app closes", () => {
+  const entry = buildEntry();
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.launch({ entries: [entry] }, `/tastings/new?entryId=${entry.id}`);
+    await app.fillFields({ Rating: "88", Nose: "Seaweed" });
+    await expect
+      .poll(
+        async () =>
+          (await app.readStoredState()).settings.unsavedTastings[0]?.values
+            .nose,
+      )
+      .toBe("Seaweed");
+    page.on("dialog", (dialog) => dialog.accept());
+    await page.goto("/");
+    await app.press("Continue");
+  });
+
+  test("can be saved after the next launch", async ({ app }) => {
+    await app.press("Save");
+    await app.expectText("Tasting saved");
+    expect(await app.readStoredState()).toMatchObject({
+      tastings: [{ rating: 88, nose: "Seaweed" }],
+      settings: { unsavedTastings: [] },
+    });
+  });
+
+  test("can be discarded after the next launch", async ({ app }) => {
+    await app.press("Close");
+    await app.press("Discard");
+    await expect
+      .poll(async () => (await app.readStoredState()).settings.unsavedTastings)
+      .toEqual([]);
+  });
+});

@@ -28,5 +28,6 @@ export const INITIAL_STATE: CollectionState = {
     asksUsedThisMonth: 0,
     appearance: "system",
     defaultCurrency: null,
+    unsavedTastings: [],
   },
 };

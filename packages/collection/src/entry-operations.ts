@@ -17,6 +17,7 @@ import {
   type EntryDraft,
   type ShelfEntry,
 } from "./shelf-entry";
+import { removeUnsavedTasting } from "./unsaved-tastings";
 import { validateFields } from "./validation";
 
 export interface EntryChange {
@@ -103,6 +104,7 @@ export function deleteEntry(entryId: string): Operation {
     ok({
       state: {
         ...state,
+        settings: removeUnsavedTasting(state.settings, entryId),
         entries: state.entries.filter((entry) => entry.id !== entryId),
         tastings: state.tastings.filter(
           (tasting) => tasting.shelfEntryId !== entryId,

@@ -1,3 +1,5 @@
+import type { TastingFormValues } from "./tasting-form";
+
 export type AppearancePreference = "system" | "light" | "dark";
 
 export type Settings = Readonly<{
@@ -12,4 +14,6 @@ export type Settings = Readonly<{
   appearance: AppearancePreference;
   /** Null means the device's currency. */
   defaultCurrency: string | null;
+  /** At most one per entry. */
+  unsavedTastings: readonly { entryId: string; values: TastingFormValues }[];
 }>;

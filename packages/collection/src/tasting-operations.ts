@@ -13,6 +13,7 @@ import {
   type Tasting,
   type TastingDraft,
 } from "./tasting";
+import { removeUnsavedTasting } from "./unsaved-tastings";
 
 export function addTasting(
   shelfEntryId: string,
@@ -29,7 +30,11 @@ export function addTasting(
 
     const tasting = createRecord({ shelfEntryId, ...validated.value }, context);
     return ok({
-      state: { ...state, tastings: [...state.tastings, tasting] },
+      state: {
+        ...state,
+        tastings: [...state.tastings, tasting],
+        settings: removeUnsavedTasting(state.settings, shelfEntryId),
+      },
       value: tasting,
     });
   };

@@ -12,6 +12,7 @@ import type { Operation } from "@valinch/collection/operation";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import { router } from "expo-router";
 import { showSuccess } from "@/lib/feedback";
+import { getTastingFormHref } from "@/lib/navigation";
 import { useOperation } from "./use-operation";
 import { useCapacityCheck } from "./use-paywall";
 
@@ -60,11 +61,7 @@ export function useEntryActions() {
   /** Without `entryId`, the user picks a bottle first. */
   async function startTasting(entryId?: string): Promise<void> {
     if (!(await checkCapacity("tastings"))) return;
-    router.navigate(
-      entryId
-        ? { pathname: "/tastings/new", params: { entryId } }
-        : "/tastings/pick",
-    );
+    router.navigate(entryId ? getTastingFormHref(entryId) : "/tastings/pick");
   }
 
   return { changeStatus, changeFillLevel, startEntry, startTasting };

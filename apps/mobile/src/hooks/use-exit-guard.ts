@@ -10,7 +10,10 @@ import { addBrowserBackGuard, addUnloadGuard } from "@/lib/browser-exit-guard";
 export type ExitGuard = ReturnType<typeof useExitGuard>;
 
 /** Intercepts leaving the screen while `hasUnsavedChanges`, so that the user can be asked first. */
-export function useExitGuard(hasUnsavedChanges: boolean) {
+export function useExitGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard: () => void,
+) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -35,6 +38,7 @@ export function useExitGuard(hasUnsavedChanges: boolean) {
     cancelExit: () => setBlockedAction(null),
     confirmExit: () => {
       setBlockedAction(null);
+      onDiscard();
       if (blockedAction) navigation.dispatch(blockedAction);
     },
     /** Leaves without asking. */

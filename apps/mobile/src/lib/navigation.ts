@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 
 /** A screen opened by a deep link has no previous screen, so it returns to the shelf. */
 export function goBack(): void {
@@ -25,4 +25,8 @@ export function openGuideBottle(catalogueId: string): void {
 /** `bottleId` is an entry id or a catalogue id. Without it, the user types the name. */
 export function openAsk(bottleId?: string): void {
   router.navigate({ pathname: "/ask", params: { bottleId } });
+}
+
+export function getTastingFormHref(entryId: string): Href {
+  return { pathname: "/tastings/new", params: { entryId } };
 }

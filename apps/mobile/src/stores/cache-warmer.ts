@@ -65,7 +65,12 @@ export function startCacheWarmer(collection: CollectionStore): () => void {
     fillCaches(collection.getState()),
     START_DELAY_MS,
   );
-  const unsubscribe = collection.subscribe((state) => {
+  const unsubscribe = collection.subscribe((state, previous) => {
+    if (
+      state.entries === previous.entries &&
+      state.tastings === previous.tastings
+    )
+      return;
     cancelRun();
     cancelRun = runWhenIdle(fillCaches(state), START_DELAY_MS);
   });

@@ -134,6 +134,20 @@ test("deleteEntry removes only that entry's tastings", () => {
   });
 });
 
+test("deleteEntry removes the entry's unsaved tasting", () => {
+  const entry = buildEntry();
+  const before = buildState({
+    entries: [entry],
+    settings: {
+      unsavedTastings: [{ entryId: entry.id, values: { nose: "Seaweed" } }],
+    },
+  });
+  expect(
+    applyOperation(deleteEntry(entry.id), before).state.settings
+      .unsavedTastings,
+  ).toEqual([]);
+});
+
 test("createDraftFromEntry copies the facts as owned, without dates", () => {
   const facts = {
     name: "Oban 14",

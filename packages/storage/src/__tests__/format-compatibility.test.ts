@@ -36,6 +36,9 @@ test("a stored state of format 1 opens whole", async () => {
       asksUsedThisMonth: 1,
       appearance: "dark",
       defaultCurrency: "EUR",
+      unsavedTastings: [
+        { entryId: entries[0].id, values: { nose: "Seaweed" } },
+      ],
     },
   });
 });

@@ -8,7 +8,7 @@ import { useRuntime } from "@/contexts/runtime-context";
 import { useDefaultCurrency } from "@/hooks/use-default-currency";
 import { useInitialEntry } from "@/hooks/use-initial-record";
 import { useOperation } from "@/hooks/use-operation";
-import { openEntry } from "@/lib/navigation";
+import { getTastingFormHref, openEntry } from "@/lib/navigation";
 import { clearFiltersHiding } from "@/stores/filter-store";
 import { FormScreen } from "../form/FormScreen";
 import { UsageCounter } from "../UsageCounter";
@@ -39,8 +39,7 @@ export function AddEntryScreen({ copyOf, name = "", next }: AddEntryParams) {
     if (!result.ok) return null;
     const { id, status } = result.value;
     clearFiltersHiding(filters, status);
-    const openTastingForm = () =>
-      router.replace({ pathname: "/tastings/new", params: { entryId: id } });
+    const openTastingForm = () => router.replace(getTastingFormHref(id));
     return next === "tasting"
       ? { message: SAVED_MESSAGE, navigate: openTastingForm }
       : {

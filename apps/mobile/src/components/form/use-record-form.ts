@@ -30,10 +30,17 @@ export type SaveRecord<Draft> = (
   draft: Draft,
 ) => Promise<SaveConfirmation | null>;
 
+export interface Autosave<Values> {
+  restoredValues?: Values;
+  /** Receives null when there is nothing left to keep. */
+  storeValues: (values: Values | null) => void;
+}
+
 interface RecordFormOptions<Values, Draft> {
   initialValues: Values;
   parse: (values: Values) => ValidationResult<Draft>;
   save: SaveRecord<Draft>;
+  autosave?: Autosave<Values>;
 }
 
 const { useAppForm } = createFormHook({
@@ -48,13 +55,22 @@ export function useRecordForm<Values extends object, Draft>({
   initialValues,
   parse,
   save,
+  autosave,
 }: RecordFormOptions<Values, Draft>) {
   const [defaultValues] = useState(initialValues);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const isSubmitLockedRef = useRef(false);
 
+  const isChanged = (values: Values) =>
+    Object.keys(getChangedFields(defaultValues, values)).length > 0;
+  const clearAutosave = () => autosave?.storeValues(null);
+
   const form = useAppForm({
-    defaultValues,
+    defaultValues: autosave?.restoredValues ?? defaultValues,
+    listeners: {
+      onChange: ({ formApi: { state } }) =>
+        autosave?.storeValues(isChanged(state.values) ? state.values : null),
+    },
     validationLogic: revalidateLogic(),
     validators: {
       onDynamic: ({ value }) => {
@@ -63,16 +79,13 @@ export function useRecordForm<Values extends object, Draft>({
       },
     },
   });
-  const hasChanges = useStore(
-    form.store,
-    ({ values }) =>
-      Object.keys(getChangedFields(defaultValues, values)).length > 0,
-  );
-  const exitGuard = useExitGuard(hasChanges);
+  const hasChanges = useStore(form.store, ({ values }) => isChanged(values));
+  const exitGuard = useExitGuard(hasChanges, clearAutosave);
 
   async function saveAndExit(draft: Draft): Promise<boolean> {
     const confirmation = await save(draft);
     if (!confirmation) return false;
+    clearAutosave();
     showSuccess(confirmation.message, confirmation.action);
     exitGuard.exitScreen(confirmation.navigate);
     return true;

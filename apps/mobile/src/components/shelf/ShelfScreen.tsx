@@ -11,6 +11,7 @@ import { IconAction } from "../IconAction";
 import { NoMatchView } from "../NoMatchView";
 import { Screen } from "../Screen";
 import { SearchField } from "../SearchField";
+import { UnsavedTastingNotice } from "../tasting/UnsavedTastingNotice";
 import { TitleBar } from "../TitleBar";
 import { UsageCounter } from "../UsageCounter";
 import { VirtualList } from "../VirtualList";
@@ -88,6 +89,7 @@ export function ShelfScreen() {
           />
         )}
         keyExtractor={(entry) => entry.id}
+        ListHeaderComponent={UnsavedTastingNotice}
         ListEmptyComponent={
           isEmpty ? (
             <EmptyShelf onAdd={startEntry} />

@@ -10,6 +10,7 @@ import { FormScreen } from "../form/FormScreen";
 import { PromptDialog } from "../PromptDialog";
 import { UsageCounter } from "../UsageCounter";
 import { TastingFields } from "./TastingFields";
+import { useTastingAutosave } from "./use-tasting-autosave";
 import { useTastingForm } from "./use-tasting-form";
 
 export function AddTastingScreen({ entry }: { entry: ShelfEntry }) {
@@ -22,10 +23,15 @@ export function AddTastingScreen({ entry }: { entry: ShelfEntry }) {
     entry.status === "wishlist",
   );
 
-  const { form, controls } = useTastingForm(null, async (draft) => {
-    const result = await runOperation(addTasting(entry.id, draft));
-    return result.ok ? { message: "Tasting saved" } : null;
-  });
+  const autosave = useTastingAutosave(entry.id);
+  const { form, controls } = useTastingForm(
+    null,
+    async (draft) => {
+      const result = await runOperation(addTasting(entry.id, draft));
+      return result.ok ? { message: "Tasting saved" } : null;
+    },
+    autosave,
+  );
 
   function markAsOpen(): void {
     setIsWishlistPromptOpen(false);

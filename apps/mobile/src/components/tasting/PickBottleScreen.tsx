@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useCapacityCheck } from "@/hooks/use-paywall";
 import { PlusIcon } from "@/lib/icons";
+import { getTastingFormHref } from "@/lib/navigation";
 import { ActionButton } from "../ActionButton";
 import { NavigationBar } from "../NavigationBar";
 import { ModalScreen } from "../Screen";
@@ -30,9 +31,7 @@ export function PickBottleScreen() {
             onPress={() => addBottle(query)}
           />
         )}
-        onPick={(entryId) =>
-          router.replace({ pathname: "/tastings/new", params: { entryId } })
-        }
+        onPick={(entryId) => router.replace(getTastingFormHref(entryId))}
       />
     </ModalScreen>
   );

@@ -4,9 +4,14 @@ import {
   createBlankTastingValues,
   parseTastingForm,
   toTastingFormValues,
+  type TastingFormValues,
 } from "@valinch/collection/tasting-form";
 import { useToday } from "@/hooks/use-clock";
-import { useRecordForm, type SaveRecord } from "../form/use-record-form";
+import {
+  useRecordForm,
+  type Autosave,
+  type SaveRecord,
+} from "../form/use-record-form";
 
 export type TastingFormApi = ReturnType<typeof useTastingForm>["form"];
 
@@ -14,6 +19,7 @@ export type TastingFormApi = ReturnType<typeof useTastingForm>["form"];
 export function useTastingForm(
   storedTasting: TastingDraft | null,
   save: SaveRecord<TastingDraft>,
+  autosave?: Autosave<TastingFormValues>,
 ) {
   const today = useToday();
   return useRecordForm({
@@ -27,5 +33,6 @@ export function useTastingForm(
         storedTasting?.tastedOn,
       ),
     save,
+    autosave,
   });
 }
