@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Linking } from "react-native";
 
 const DEV_OPTIONS_KEY = "valinch-dev/options";
 
-/** On a phone, the dev menu stores the options as a query string. CONTRIBUTING.md lists them. */
+/** Reads the launch URL's query, or else what the dev menu stored. CONTRIBUTING.md lists them. */
 export async function readDevOptions(): Promise<URLSearchParams> {
+  const launchQuery = (await Linking.getInitialURL())?.split("?")[1];
   return new URLSearchParams(
-    (await AsyncStorage.getItem(DEV_OPTIONS_KEY)) ?? "",
+    launchQuery ?? (await AsyncStorage.getItem(DEV_OPTIONS_KEY)) ?? "",
   );
 }
 

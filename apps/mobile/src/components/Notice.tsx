@@ -22,7 +22,6 @@ export function Notice({ text, icon, isError, action }: NoticeProps) {
   return (
     <View
       role={isError ? "alert" : undefined}
-
       style={[styles.notice, isError && styles.error]}
     >
       <Glyph

@@ -35,7 +35,6 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       <View
         role="dialog"
         aria-label={label}
-
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >

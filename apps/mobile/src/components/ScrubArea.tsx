@@ -32,7 +32,6 @@ export function ScrubArea({
   return (
     <View
       accessible
-
       tabIndex={0}
       // React Native maps this role to a VoiceOver trait, but not `role="slider"`.
       accessibilityRole="adjustable"

@@ -21,7 +21,6 @@ export function FieldError({ message }: { message?: string }) {
   return (
     <AppText
       role="alert"
-
       variant="secondary"
       tone="error"
       style={styles.errorText}

@@ -85,7 +85,6 @@ export function DraggableSheet({ title, onClosed, children }: SheetProps) {
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
-
           enablePanDownToClose
 
           onClose={onClosed}

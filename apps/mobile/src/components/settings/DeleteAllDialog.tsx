@@ -38,7 +38,6 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
       <TextField
         isOnSurface
         label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={typedText}
         autoCapitalize="characters"
         autoCorrect={false}
         onChangeText={setTypedText}
