@@ -8,6 +8,7 @@ import {
 } from "./limits";
 import { getMonthKey, toLocalDate } from "./local-date";
 import { replaceRecord, type Operation } from "./operation";
+import { findRecord } from "./record-index";
 import { err, ok, type Result } from "./result";
 
 export interface StartedAsk {
@@ -67,7 +68,7 @@ export function settleAsk(
   wasAskedWithPro: boolean,
 ): Operation {
   return (state, { now }) => {
-    const ask = state.asks.find(({ id }) => id === askId);
+    const ask = findRecord(state.asks, askId);
     if (!ask) return ok({ state, value: undefined });
 
     const settled: GuideAsk = outcome.ok

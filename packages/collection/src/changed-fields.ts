@@ -9,3 +9,10 @@ export function getChangedFields<Fields extends object>(
   }
   return changes;
 }
+
+export function hasChangedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+): boolean {
+  return Object.keys(getChangedFields(before, after)).length > 0;
+}

@@ -7,10 +7,11 @@ import { getRemainingCount } from "./limits";
 import { toLocalDate } from "./local-date";
 import {
   createRecord,
-  getNextUpdatedAt,
   replaceRecord,
+  updateRecord,
   type Operation,
 } from "./operation";
+import { findRecord } from "./record-index";
 import { err, ok } from "./result";
 import {
   entryDraftSchema,
@@ -46,7 +47,7 @@ export function updateEntry(
   changes: Partial<EntryDraft>,
 ): Operation<EntryChange> {
   return (state, { now }) => {
-    const before = state.entries.find(({ id }) => id === entryId);
+    const before = findRecord(state.entries, entryId);
     if (!before) return err({ code: "not-found" });
     const validated = validateFields(entryDraftSchema, {
       ...before,
@@ -55,11 +56,7 @@ export function updateEntry(
     if (!validated.ok)
       return err({ code: "invalid", fieldErrors: validated.error });
 
-    const after = {
-      ...before,
-      ...validated.value,
-      updatedAt: getNextUpdatedAt(before, now),
-    };
+    const after = updateRecord(before, validated.value, now);
     return ok({
       state: { ...state, entries: replaceRecord(state.entries, after) },
       value: { before, after },
@@ -72,7 +69,7 @@ export function changeEntryStatus(
   status: EntryStatus,
 ): Operation<EntryChange> {
   return (state, context) => {
-    const entry = state.entries.find(({ id }) => id === entryId);
+    const entry = findRecord(state.entries, entryId);
     if (!entry) return err({ code: "not-found" });
     return updateEntry(
       entryId,
@@ -87,7 +84,7 @@ export function revertStatusChange({
   after,
 }: EntryChange): Operation<EntryChange> {
   return (state, context) => {
-    const current = state.entries.find(({ id }) => id === before.id);
+    const current = findRecord(state.entries, before.id);
     if (current?.updatedAt !== after.updatedAt) {
       return updateEntry(before.id, pickStatusFields(before))(state, context);
     }

@@ -41,12 +41,14 @@ export function createRecord<Fields extends object>(
   };
 }
 
-/** Always later than `record.updatedAt`, so an edit wins a merge even after the clock was set back. */
-export function getNextUpdatedAt(
-  record: { updatedAt: string },
+/** `updatedAt` always advances, so an edit wins a merge even after the clock was set back. */
+export function updateRecord<Item extends { updatedAt: string }>(
+  record: Item,
+  fields: NoInfer<Partial<Item>>,
   now: Date,
-): string {
-  return new Date(
+): Item {
+  const updatedAt = new Date(
     Math.max(now.getTime(), Date.parse(record.updatedAt) + 1),
   ).toISOString();
+  return { ...record, ...fields, updatedAt };
 }

@@ -39,11 +39,12 @@ export function findEntry(
   return indexEntriesById(entries).get(entryId);
 }
 
-export function findTasting(
-  tastings: readonly Tasting[],
-  tastingId: string,
-): Tasting | undefined {
-  return tastings.find((tasting) => tasting.id === tastingId);
+/** A linear search, for a single lookup that does not justify building an index. */
+export function findRecord<Item extends { id: string }>(
+  records: readonly Item[],
+  id: string,
+): Item | undefined {
+  return records.find((record) => record.id === id);
 }
 
 /** Returns the entry's tastings, newest first. The result's identity is stable while `tastings` is. */

@@ -1,5 +1,5 @@
 import { INITIAL_STATE } from "./collection-state";
-import { getChangedFields } from "./changed-fields";
+import { hasChangedFields } from "./changed-fields";
 import { isProActive } from "./limits";
 import { getMonthKey, toLocalDate } from "./local-date";
 import type { Operation } from "./operation";
@@ -16,8 +16,7 @@ export interface Entitlement {
 function updateSettings(changes: Partial<Settings>): Operation {
   return (state) => {
     const settings = { ...state.settings, ...changes };
-    const hasChanges =
-      Object.keys(getChangedFields(state.settings, settings)).length > 0;
+    const hasChanges = hasChangedFields(state.settings, settings);
     return ok({
       state: hasChanges ? { ...state, settings } : state,
       value: undefined,

@@ -2,11 +2,11 @@ import { getRemainingCount } from "./limits";
 import { toLocalDate } from "./local-date";
 import {
   createRecord,
-  getNextUpdatedAt,
   replaceRecord,
+  updateRecord,
   type Operation,
 } from "./operation";
-import { findEntry, findTasting } from "./record-index";
+import { findRecord } from "./record-index";
 import { err, ok } from "./result";
 import {
   validateTastingDraft,
@@ -20,7 +20,7 @@ export function addTasting(
   draft: TastingDraft,
 ): Operation<Tasting> {
   return (state, context) => {
-    if (!findEntry(state.entries, shelfEntryId))
+    if (!findRecord(state.entries, shelfEntryId))
       return err({ code: "not-found" });
     const validated = validateTastingDraft(draft, toLocalDate(context.now));
     if (!validated.ok)
@@ -45,7 +45,7 @@ export function updateTasting(
   changes: Partial<TastingDraft>,
 ): Operation<Tasting> {
   return (state, { now }) => {
-    const before = findTasting(state.tastings, tastingId);
+    const before = findRecord(state.tastings, tastingId);
     if (!before) return err({ code: "not-found" });
     const validated = validateTastingDraft(
       { ...before, ...changes },
@@ -55,11 +55,7 @@ export function updateTasting(
     if (!validated.ok)
       return err({ code: "invalid", fieldErrors: validated.error });
 
-    const after = {
-      ...before,
-      ...validated.value,
-      updatedAt: getNextUpdatedAt(before, now),
-    };
+    const after = updateRecord(before, validated.value, now);
     return ok({
       state: { ...state, tastings: replaceRecord(state.tastings, after) },
       value: after,

@@ -6,7 +6,7 @@ import { findEntryBottle } from "@valinch/collection/catalogue-links";
 import { MAX_RATING } from "@valinch/collection/field-limits";
 import type { ShelfEntry } from "@valinch/collection/shelf-entry";
 import type { Tasting } from "@valinch/collection/tasting";
-import { capitalizeText } from "./capitalize";
+import { capitalizeText } from "@valinch/text/capitalize";
 import { getEntryShortName } from "./entry-profile";
 import { listLikenesses } from "./likeness";
 import {

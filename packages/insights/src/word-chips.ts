@@ -7,7 +7,7 @@ import {
   listFamilyWords,
   type TastingWord,
 } from "@valinch/catalogue/flavour-words";
-import { capitalizeText } from "./capitalize";
+import { capitalizeText } from "@valinch/text/capitalize";
 import { listCompletions } from "./word-completion";
 
 export interface WordChip {

@@ -3,7 +3,7 @@ import {
   type WordMention,
 } from "@valinch/catalogue/flavour-mentions";
 import type { TastingWord } from "@valinch/catalogue/flavour-words";
-import { capitalizeText } from "./capitalize";
+import { capitalizeText } from "@valinch/text/capitalize";
 
 const SEPARATOR_BEFORE = /[,;] *(and +)?$/i;
 const SEPARATOR_AFTER = /^ *[,;] *(and +)?/i;

@@ -2,7 +2,7 @@ import { findTastingWords } from "@valinch/catalogue/flavour-mentions";
 import type { TastingWord } from "@valinch/catalogue/flavour-words";
 import { TASTING_TEXT_MAX_LENGTH } from "@valinch/collection/field-limits";
 import { err, ok, type Result } from "@valinch/collection/result";
-import { capitalizeText } from "./capitalize";
+import { capitalizeText } from "@valinch/text/capitalize";
 import { listCompletions } from "./word-completion";
 import { removeWord } from "./word-removal";
 

@@ -1,4 +1,4 @@
-import { getChangedFields } from "@valinch/collection/changed-fields";
+import { hasChangedFields } from "@valinch/collection/changed-fields";
 import type { CollectionState } from "@valinch/collection/collection-state";
 import { err, ok, type Result } from "@valinch/collection/result";
 import type { KeyValueStore } from "./key-value-store";
@@ -65,8 +65,7 @@ export function createPagedStorage(
     /** Rejects when the write fails; the stored state is then unchanged. */
     async commit(state: CollectionState): Promise<void> {
       const previous = requireSnapshot();
-      if (Object.keys(getChangedFields(previous.state, state)).length === 0)
-        return;
+      if (!hasChangedFields(previous.state, state)) return;
       snapshot = await writeSnapshot(store, previous, state, createId);
     },
 

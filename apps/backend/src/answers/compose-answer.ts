@@ -1,6 +1,6 @@
+import { capitalizeText } from "@valinch/text/capitalize";
 import { describeStyle, type Whisky } from "./knowledge/whisky";
 import type { Identification } from "./names/identify-whisky";
-import { capitalizeFirst } from "./phrasing";
 import type { Reply } from "./replies/reply";
 import { describeCues } from "./replies/unknown-whisky";
 
@@ -82,5 +82,5 @@ export function composeAnswer(
   const sentences = [...new Set(fittedSentences)];
   if (sentences.length === 1)
     sentences.push(createFollowUp(sentences.join(""), subject.whisky));
-  return sentences.map(capitalizeFirst).join(" ");
+  return sentences.map(capitalizeText).join(" ");
 }

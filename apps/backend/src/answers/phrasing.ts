@@ -13,10 +13,6 @@ export function joinWithOr(items: readonly string[]): string {
   return DISJUNCTION_FORMAT.format(items);
 }
 
-export function capitalizeFirst(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Fits a catalogue sentence into another. A leading proper noun keeps its capital. */
 export function lowerCaseFirst(text: string): string {
   return /^(American|Christmas|Ibérico|Pedro|Roquefort)/.test(text)

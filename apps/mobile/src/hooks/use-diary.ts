@@ -10,10 +10,7 @@ export function useDiary() {
   const [query, setQuery] = useFilter("diaryQuery");
   const [selectedRegion, setRegion] = useFilter("diaryRegion");
 
-  const regions = useMemo(
-    () => listTastedRegions(entries, tastings),
-    [entries, tastings],
-  );
+  const regions = listTastedRegions(entries, tastings);
   // The selected region loses its chip when its last tasting is deleted.
   const region =
     regions.find((candidate) => candidate === selectedRegion) ?? null;

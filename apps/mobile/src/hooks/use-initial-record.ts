@@ -1,4 +1,4 @@
-import { findEntry, findTasting } from "@valinch/collection/record-index";
+import { findEntry, findRecord } from "@valinch/collection/record-index";
 import { useMemo } from "react";
 import { useRuntime } from "@/contexts/runtime-context";
 
@@ -15,7 +15,7 @@ export function useInitialEntry(entryId: string | undefined) {
 export function useInitialTasting(tastingId: string) {
   const { collection } = useRuntime();
   return useMemo(
-    () => findTasting(collection.getState().tastings, tastingId),
+    () => findRecord(collection.getState().tastings, tastingId),
     [collection, tastingId],
   );
 }

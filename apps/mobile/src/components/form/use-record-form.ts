@@ -3,7 +3,7 @@ import {
   revalidateLogic,
   useStore,
 } from "@tanstack/react-form";
-import { getChangedFields } from "@valinch/collection/changed-fields";
+import { hasChangedFields } from "@valinch/collection/changed-fields";
 import type { ValidationResult } from "@valinch/collection/validation";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
@@ -61,8 +61,7 @@ export function useRecordForm<Values extends object, Draft>({
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const isSubmitLockedRef = useRef(false);
 
-  const isChanged = (values: Values) =>
-    Object.keys(getChangedFields(defaultValues, values)).length > 0;
+  const isChanged = (values: Values) => hasChangedFields(defaultValues, values);
   const clearAutosave = () => autosave?.storeValues(null);
 
   const form = useAppForm({

@@ -1,4 +1,4 @@
-import { findEntry, findTasting } from "@valinch/collection/record-index";
+import { findEntry, findRecord } from "@valinch/collection/record-index";
 import { router } from "expo-router";
 import { useCloseWhenDeleted } from "@/hooks/use-close-when-deleted";
 import { useFocusedCollection } from "@/hooks/use-collection";
@@ -20,7 +20,7 @@ import { DeleteTastingAction } from "./DeleteTastingAction";
 
 export function TastingDetailScreen({ tastingId }: { tastingId: string }) {
   const { entries, tastings } = useFocusedCollection();
-  const tasting = findTasting(tastings, tastingId);
+  const tasting = findRecord(tastings, tastingId);
   const entry = tasting && findEntry(entries, tasting.shelfEntryId);
   const isClosing = useCloseWhenDeleted(entry !== undefined);
   if (!tasting || !entry)
