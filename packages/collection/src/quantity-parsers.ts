@@ -13,6 +13,13 @@ const MONEY =
   /^([a-z]+\.|[^\d.,+−-]*)\s*([+−-]?[\d.,\s'’]*\d(?:[.,][-–]?)?)(\D*)$/i;
 const MILLILITRES_PER_UNIT: Record<string, number> = { cl: 10, l: 1000 };
 
+// The unit patterns backtrack in cubic time over a long run of spaces.
+const MAX_QUANTITY_LENGTH = 64;
+
+function isTooLong(text: string): boolean {
+  return text.trim().length > MAX_QUANTITY_LENGTH;
+}
+
 /** For quantities below 1,000, where a separator can only be the decimal mark. */
 export function parseSmallNumber(text: string): number | null {
   if (text.trim() === "") return null;
@@ -29,6 +36,7 @@ function parseWithUnit(text: string, unit: RegExp): number | null {
 }
 
 export function parseAge(text: string): number | null {
+  if (isTooLong(text)) return NaN;
   return NO_AGE_STATEMENT.test(text.trim())
     ? null
     : parseWithUnit(text, AGE_UNIT);
@@ -36,12 +44,14 @@ export function parseAge(text: string): number | null {
 
 /** Accepts a percentage or a US proof such as "101 proof". */
 export function parseAbv(text: string): number | null {
+  if (isTooLong(text)) return NaN;
   if (!PROOF_UNIT.test(text.trim())) return parseWithUnit(text, ABV_UNIT);
   return (parseWithUnit(text, PROOF_UNIT) ?? NaN) / 2;
 }
 
 /** Accepts millilitres, or a value with the unit ml, cl or l. */
 export function parseSizeMl(text: string): number | null {
+  if (isTooLong(text)) return NaN;
   if (text.trim() === "") return null;
   const [, numberText = "", unit = ""] = VOLUME.exec(text.trim()) ?? [];
   const factor = MILLILITRES_PER_UNIT[unit.toLowerCase()];
@@ -56,6 +66,7 @@ export function parseMoney(
   options?: DecimalOptions,
 ): { amount: number | null; currency: string } {
   if (text.trim() === "") return { amount: null, currency: defaultCurrency };
+  if (isTooLong(text)) return { amount: NaN, currency: defaultCurrency };
 
   const [, prefix = "", numberText = "", suffix = ""] =
     MONEY.exec(text.trim()) ?? [];

@@ -95,3 +95,14 @@ test.each([45, 45.5, 45.125, 1250.99])(
     expect(parseEntryForm(toEntryFormValues(draft)).value).toEqual(draft);
   },
 );
+
+test.each([
+  ["abv", "%", "ABV must be a number"],
+  ["ageYears", "years", "Age must be a number"],
+  ["sizeMl", "ml", "Size in ml must be a number"],
+  ["pricePaid", "EUR", "Price must be a number"],
+])("%s text over 64 characters is rejected", (field, unit, message) => {
+  expect(parseWith({ [field]: `40${" ".repeat(64)}${unit}` }).error).toEqual({
+    [field]: message,
+  });
+});
