@@ -1,10 +1,26 @@
 import AxeBuilder from "@axe-core/playwright";
 import { buildEntries, buildEntry } from "@valinch/collection/test-builders";
+import { createAppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
 import { openScreen, SCREENS } from "./support/screens";
 import { findClippedTexts, scaleText } from "./support/text-layout";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+async function expectNoViolations(page) {
+  for (const colorScheme of ["light", "dark"]) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(WCAG_TAGS)
+      .analyze();
+    expect(
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`),
+      ),
+    ).toEqual([]);
+  }
+}
 
 for (const screen of SCREENS) {
   test(`${screen.name} has no WCAG 2.2 AA violation in either theme`, async ({
@@ -12,18 +28,7 @@ for (const screen of SCREENS) {
     page,
   }) => {
     await openScreen(app, page, screen);
-    for (const colorScheme of ["light", "dark"]) {
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(() => new Promise(requestAnimationFrame));
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(WCAG_TAGS)
-        .analyze();
-      expect(
-        violations.flatMap(({ id, nodes }) =>
-          nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`),
-        ),
-      ).toEqual([]);
-    }
+    await expectNoViolations(page);
   });
 
   test(`${screen.name} clips no text at twice the size on a small phone`, async ({
@@ -36,6 +41,17 @@ for (const screen of SCREENS) {
     await expect.poll(() => findClippedTexts(page)).toEqual([]);
   });
 }
+
+// Without the app fixture, which fails on the console error that a crash logs.
+test("the error screen has no WCAG 2.2 AA violation in either theme", async ({
+  page,
+}) => {
+  const app = createAppDriver(page);
+  const entry = buildEntry({ pricePaid: 40, currency: "not a code" });
+  await app.launch({ entries: [entry] }, `/entries/${entry.id}`);
+  await app.expectText("Something went wrong");
+  await expectNoViolations(page);
+});
 
 test("the browser's Back closes only the sheet", async ({ app, page }) => {
   await app.launch({ entries: [buildEntry()] });

@@ -4,7 +4,9 @@ import {
   buildEntry,
   buildTasting,
 } from "@valinch/collection/test-builders";
-import { getSheetPath } from "./fixtures";
+import { serializeBackup } from "@valinch/collection/backup";
+import { createBlankTastingValues } from "@valinch/collection/tasting-form";
+import { getSheetPath, NOW } from "./fixtures";
 
 const LONG_NAME =
   "Bunnahabhain Staoisha Heavily Peated Single Cask Oloroso Finish Festival Release";
@@ -52,6 +54,17 @@ export const STRESS_RECORDS = {
 const TASTING_FORM = `/tastings/new?entryId=${entry.id}`;
 const ENTRY_FORM = `/entries/${entry.id}/edit`;
 
+const BACKUP_FILE = {
+  name: "valinch-backup-2027-01-08.json",
+  mimeType: "application/json",
+  buffer: Buffer.from(
+    serializeBackup(
+      { ...STRESS_RECORDS, entries: [entry, ...buildEntries(3)] },
+      NOW,
+    ),
+  ),
+};
+
 async function reloadWithRoot(page, rootText) {
   await page.evaluate(
     (text) =>
@@ -78,6 +91,40 @@ export const SCREENS = [
     name: "recovery",
     prepare: (_, page) => reloadWithRoot(page, "{"),
     text: "Retry",
+  },
+  {
+    name: "newer version",
+    prepare: (_, page) => reloadWithRoot(page, '{"version":2}'),
+    text: "Retry",
+  },
+  {
+    name: "unsaved tasting",
+    records: {
+      ...STRESS_RECORDS,
+      settings: {
+        unsavedTastings: [
+          { entryId: entry.id, values: createBlankTastingValues("2027-01-07") },
+        ],
+      },
+    },
+    text: "Continue",
+  },
+  {
+    name: "backup preview",
+    path: "/import",
+    prepare: (app) => app.chooseFile(BACKUP_FILE),
+    text: "Import backup",
+  },
+  {
+    name: "offline question",
+    path: "/ask?guide=offline",
+    presses: ["Retry"],
+    text: /^You're offline/,
+  },
+  {
+    name: "paywall without an adapter",
+    path: "/paywall?billing=none",
+    text: /^Purchases are unavailable/,
   },
   { name: "empty shelf", records: {}, text: "Browse the Guide" },
   { name: "shelf", text: LONG_NAME },

@@ -28,10 +28,12 @@ export function Notice({ text, icon, isError, action }: NoticeProps) {
         icon={icon ?? (isError ? CircleAlertIcon : InfoIcon)}
         color={color}
       />
-      <AppText variant="secondary" style={[styles.text, { color }]}>
-        {text}
-      </AppText>
-      {action}
+      <View style={styles.content}>
+        <AppText variant="secondary" style={[styles.text, { color }]}>
+          {text}
+        </AppText>
+        {action}
+      </View>
     </View>
   );
 }
@@ -46,5 +48,18 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   error: { backgroundColor: colors.errorContainer },
-  text: { flex: 1, paddingVertical: SPACE.md },
+  // A wide action moves below the text.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.md,
+  },
+  text: {
+    flexGrow: 1,
+    flexBasis: "60%",
+    minWidth: 0,
+    paddingVertical: SPACE.md,
+  },
 }));
