@@ -169,3 +169,31 @@ test.describe("a tasting that is being typed when the app closes", () => {
       .toEqual([]);
   });
 });
+
+// Without the app fixture, which fails on the console error that a crash logs.
+test.describe("with a record that crashes its page and Insights", () => {
+  const entry = buildEntry({ pricePaid: 40, currency: "not a code" });
+
+  for (const path of [`/entries/${entry.id}`, "/insights"]) {
+    test(`the error screen of ${path.split("/")[1]} leads back to the shelf`, async ({
+      page,
+    }) => {
+      const app = createAppDriver(page);
+      await app.launch({ entries: [entry] }, path);
+      await app.press("Back to the shelf");
+      await expect(app.entryRows).toHaveCount(1);
+    });
+  }
+
+  test("the shelf stays usable after Insights crashes in the background", async ({
+    page,
+  }) => {
+    const app = createAppDriver(page);
+    await Promise.all([
+      page.waitForEvent("console", (message) => message.type() === "error"),
+      app.launch({ entries: [entry] }),
+    ]);
+    await app.press("Add bottle");
+    await expect(app.getField("Name")).toBeVisible();
+  });
+});

@@ -3,7 +3,7 @@ import { useDataExport } from "@/hooks/use-data-export";
 import { ActionButton } from "../ActionButton";
 import { BottleGraphic } from "../bottle/BottleGraphic";
 import { MessageView } from "../MessageView";
-import { ScreenFrame } from "../ScreenFrame";
+import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
@@ -15,7 +15,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <ScreenFrame>
+    <Screen>
       <ScrollBody isCentered>
         <MessageView
           title="Something went wrong"
@@ -35,6 +35,6 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
           />
         </MessageView>
       </ScrollBody>
-    </ScreenFrame>
+    </Screen>
   );
 }
