@@ -129,6 +129,7 @@ for (const path of [
   "/entries/deleted/edit",
   "/tastings/deleted",
   "/guide/unknown",
+  "/records?figure=unknown",
   "/no/such/page",
 ]) {
   test(`${path} shows a not-found screen with a way back`, async ({ app }) => {

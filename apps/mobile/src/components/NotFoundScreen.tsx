@@ -5,6 +5,12 @@ import { NavigationBar } from "./NavigationBar";
 import { Screen } from "./Screen";
 import { ScrollBody } from "./ScrollBody";
 
+/** `dismissTo` cannot leave the current tab, and a link opens in whichever tab is selected. */
+function returnToShelf(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate("/");
+}
+
 export function NotFoundScreen({
   subject,
 }: {
@@ -18,10 +24,7 @@ export function NotFoundScreen({
           title={`${subject} not found`}
           message="It may have been deleted, or the link may be wrong."
         >
-          <ActionButton
-            label="Back to the shelf"
-            onPress={() => router.dismissTo("/")}
-          />
+          <ActionButton label="Back to the shelf" onPress={returnToShelf} />
         </MessageView>
       </ScrollBody>
     </Screen>
